@@ -1,0 +1,27 @@
+const preset = require('jest-expo/jest-preset');
+
+const PACKAGES_TO_TRANSFORM = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+  'lucide-react-native',
+  'sonner-native',
+  'polylabel',
+  'tinyqueue',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
+  // The first render in a test file transforms React Native when the cache is cold.
+  testTimeout: 120_000,
+};
