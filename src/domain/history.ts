@@ -10,7 +10,7 @@ export interface HistoryEntry {
   readonly label: string;
 }
 
-interface DocumentChange {
+export interface DocumentChange {
   readonly elements?: readonly BoardElement[];
   readonly deletedElementIds?: readonly string[];
   readonly labels?: readonly Label[];

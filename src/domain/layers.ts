@@ -19,12 +19,12 @@ export function findDefaultLayerIndex(layers: readonly BoardElement[], element: 
   return index === -1 ? layers.length : index;
 }
 
-/** Shifts the leading `neighbours` by `step` until one of them reaches an unused z. */
-function shiftNeighbours(neighbours: readonly BoardElement[], requiredZ: number, step: 1 | -1) {
+/** Shifts the leading `neighbors` by `step` until one of them reaches an unused z. */
+function shiftNeighbors(neighbors: readonly BoardElement[], requiredZ: number, step: 1 | -1) {
   const shiftedElements: BoardElement[] = [];
-  for (const neighbour of neighbours) {
-    if (neighbour.z !== requiredZ + shiftedElements.length * step) break;
-    shiftedElements.push({ ...neighbour, z: neighbour.z + step });
+  for (const neighbor of neighbors) {
+    if (neighbor.z !== requiredZ + shiftedElements.length * step) break;
+    shiftedElements.push({ ...neighbor, z: neighbor.z + step });
   }
   return shiftedElements;
 }
@@ -45,8 +45,8 @@ export function insertLayer(
   if (!above) return [{ ...element, z: below ? below.z + 1 : 0 }];
   if (!below) return [{ ...element, z: above.z - 1 }];
 
-  const raisedLayers = shiftNeighbours(upperLayers, below.z + 1, 1);
-  const loweredLayers = shiftNeighbours(lowerLayers, above.z - 1, -1);
+  const raisedLayers = shiftNeighbors(upperLayers, below.z + 1, 1);
+  const loweredLayers = shiftNeighbors(lowerLayers, above.z - 1, -1);
   return raisedLayers.length <= loweredLayers.length
     ? [{ ...element, z: below.z + 1 }, ...raisedLayers]
     : [{ ...element, z: above.z - 1 }, ...loweredLayers];

@@ -20,3 +20,8 @@ export interface Frame extends Rect {
 export interface Viewport extends Point {
   readonly zoom: number;
 }
+
+export interface Segment {
+  readonly start: Point;
+  readonly end: Point;
+}
