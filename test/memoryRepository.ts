@@ -1,5 +1,6 @@
-import { isNotNil, orderBy, sortBy, uniq } from 'es-toolkit';
+import { invariant, isNotNil, orderBy, sortBy, uniq } from 'es-toolkit';
 
+import { rescalePrice } from '@/domain/money/rescalePrice';
 import { applyPatch } from '@/domain/patch';
 import type { Board, BoardDocument, BoardElement, Settings } from '@/domain/records';
 import type { Repository } from '@/services/database/types';
@@ -16,9 +17,9 @@ function getImagePath(element: BoardElement) {
   return element.kind === 'item' ? element.product.imagePath : null;
 }
 
-function convertElementPrice(element: BoardElement, convertPrice: (priceMinor: number) => number) {
+function rescaleElementPrice(element: BoardElement, fromCurrency: string, toCurrency: string) {
   if (element.kind !== 'item' || element.product.priceMinor === null) return element;
-  const priceMinor = convertPrice(element.product.priceMinor);
+  const priceMinor = rescalePrice(element.product.priceMinor, fromCurrency, toCurrency);
   return { ...element, product: { ...element.product, priceMinor } };
 }
 
@@ -55,20 +56,27 @@ export function createMemoryRepository(): MemoryRepository {
         storedSettings = settings;
       }),
 
+    saveSnapToGrid: (snapToGrid) =>
+      runWrite(() => {
+        storedSettings &&= { ...storedSettings, snapToGrid };
+      }),
+
     listPrices: async () =>
       listElements()
         .map((element) => (element.kind === 'item' ? element.product.priceMinor : null))
         .filter(isNotNil),
 
-    changeCurrency: (currency, convertPrice) =>
+    changeCurrency: (currency) =>
       runWrite(() => {
+        const settings = storedSettings;
+        invariant(settings, `Cannot change currency to ${currency}: no settings are stored`);
         for (const [boardId, { elements, labels }] of documents) {
-          const convertedElements = [...elements.values()].map((element) =>
-            convertElementPrice(element, convertPrice),
+          const rescaledElements = [...elements.values()].map((element) =>
+            rescaleElementPrice(element, settings.currency, currency),
           );
-          documents.set(boardId, createDocument(convertedElements, [...labels.values()]));
+          documents.set(boardId, createDocument(rescaledElements, [...labels.values()]));
         }
-        storedSettings &&= { ...storedSettings, currency };
+        storedSettings = { ...settings, currency };
       }),
 
     listBoards: async () => orderBy([...boards.values()].reverse(), ['updatedAt'], ['desc']),

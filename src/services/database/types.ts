@@ -15,10 +15,11 @@ export interface Repository {
   /** Returns `null` before the first `saveSettings`. */
   loadSettings(): Promise<Settings | null>;
   saveSettings(settings: Settings): Promise<void>;
+  saveSnapToGrid(snapToGrid: boolean): Promise<void>;
   /** Returns the `priceMinor` of every product that has a price, on all boards. */
   listPrices(): Promise<number[]>;
-  /** Stores `currency` and replaces every `priceMinor` with the result of `convertPrice`. */
-  changeCurrency(currency: string, convertPrice: (priceMinor: number) => number): Promise<void>;
+  /** Stores `currency` and rescales every `priceMinor` to it from the stored currency. */
+  changeCurrency(currency: string): Promise<void>;
 
   /** Returns the most recently edited board first. */
   listBoards(): Promise<Board[]>;
