@@ -7,7 +7,6 @@ export interface DeviceLocale {
   readonly languageTag: string;
   /** An ISO 4217 code, or `null` when the locale has no currency. */
   readonly currencyCode: string | null;
-  readonly decimalSeparator: string | null;
 }
 
 export type ImageSource = 'library' | 'camera';

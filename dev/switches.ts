@@ -1,0 +1,37 @@
+const DEFAULT_DELAY_MS = 3000;
+
+export type Switches = ReturnType<typeof parseSwitches>;
+
+/** Returns the preview's switches, given the query string of its URL. */
+export function parseSwitches(queryString: string) {
+  const parameters = new URLSearchParams(queryString);
+  const parseFlag = (name: string) => parameters.get(name) === '1';
+
+  function parseCount(name: string) {
+    const value = parameters.get(name);
+    if (value === null) return null;
+    if (!/^\d+$/.test(value)) {
+      throw new Error(`${name} must be a non-negative integer, received "${value}"`);
+    }
+    return Number(value);
+  }
+
+  return {
+    /** Library and camera access are refused until the user opens Settings. */
+    isPermissionDenied: parameters.get('permission') === 'denied',
+    /** Image files stored before this launch cannot be found. */
+    areImagesMissing: parseFlag('missingImages'),
+    /** No image file can be stored. */
+    isStorageFull: parseFlag('storageFull'),
+    /** The locale's ISO 4217 code, which a browser does not report. */
+    localeCurrency: parameters.get('localeCurrency')?.toUpperCase() ?? null,
+    /** How many auto-save writes fail. */
+    writeFailureCount: parseCount('writeFailureCount') ?? 0,
+    /** `openRepository` or a `Repository` method, whose first `failureCount` calls reject. */
+    failingMethod: parameters.get('failingMethod'),
+    failureCount: parseCount('failureCount') ?? Infinity,
+    /** `openRepository` or a `Repository` method, whose calls start after `delayMs`. */
+    slowMethod: parameters.get('slowMethod'),
+    delayMs: parseCount('delayMs') ?? DEFAULT_DELAY_MS,
+  };
+}
