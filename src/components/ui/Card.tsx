@@ -1,0 +1,19 @@
+import { View, type ViewProps } from 'react-native';
+
+import { createThemedStyles, radius } from '@/theme';
+
+/** A raised surface without padding. */
+export function Card({ style, ...viewProps }: ViewProps) {
+  const styles = useStyles();
+  return <View style={[styles.card, style]} {...viewProps} />;
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  card: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+}));

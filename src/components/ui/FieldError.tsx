@@ -1,0 +1,30 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A validation message, announced to screen readers when it appears or changes. */
+export function FieldError({ message }: { message: string }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.icon}>
+        <Icon icon={TriangleAlert} size={15} color="danger" />
+      </View>
+      <Text role="alert" variant="caption" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 2 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { contentColumn, layout, spacing } from '@/theme';
+
+import { SpringPressable } from './SpringPressable';
+import { Text } from './Text';
+
+interface ModalHeaderProps {
+  title: string;
+  /** The caption of the button that leaves the screen. */
+  closeLabel: string;
+  action: ReactNode;
+}
+
+export function ModalHeader({ title, closeLabel, action }: ModalHeaderProps) {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <SpringPressable onPress={() => navigation.goBack()} style={styles.side}>
+        <Text
+          variant="bodyLarge"
+          color="textSecondary"
+          maxFontSizeMultiplier={layout.maxBarFontScale}
+        >
+          {closeLabel}
+        </Text>
+      </SpringPressable>
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={layout.maxBarFontScale}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={styles.side}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...contentColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
+  // Equal sides keep the title centred.
+  side: { justifyContent: 'center', minWidth: 68, minHeight: layout.minTouchTarget },
+  title: { flex: 1, textAlign: 'center' },
+});

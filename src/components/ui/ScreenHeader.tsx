@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { contentColumn, layout, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ title, action }: ScreenHeaderProps) {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={layout.maxBarFontScale}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...contentColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: layout.headerHeight,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  title: { flex: 1, marginRight: spacing.sm },
+});

@@ -1,0 +1,9 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+
+export function triggerSelectionHaptic(): void {
+  void selectionAsync();
+}
+
+export function triggerImpactHaptic(): void {
+  void impactAsync(ImpactFeedbackStyle.Light);
+}

@@ -1,0 +1,24 @@
+import { AccessibilityInfo } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { UserFacingError } from '@/domain/errors';
+
+/** Every toast has this id, so a new one replaces the visible one instead of stacking. */
+const TOAST_ID = 'toast';
+const MESSAGE_DURATION_MS = 2500;
+const ERROR_DURATION_MS = 5000;
+
+export function showToast(message: string): void {
+  toast(message, { id: TOAST_ID, duration: MESSAGE_DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shows a `UserFacingError`'s message. Any other `error` is logged and shows `fallbackMessage`. */
+export function showErrorToast(error: unknown, fallbackMessage: string): void {
+  const isUserFacing = error instanceof UserFacingError;
+  if (!isUserFacing) console.error(fallbackMessage, error);
+
+  const message = isUserFacing ? error.message : fallbackMessage;
+  toast.error(message, { id: TOAST_ID, duration: ERROR_DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(message);
+}
