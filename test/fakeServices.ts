@@ -26,7 +26,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     fileStore.createTemporaryFile(readTestImage(fileName));
 
   return {
-    locale: { languageTag: 'en-US', currencyCode: 'USD', decimalSeparator: '.' },
+    locale: { languageTag: 'en-US', currencyCode: 'USD' },
     fileStore,
     permissions: createFakePermissions({ isGranted: true }),
     openRepository: async () => repository,
