@@ -19,7 +19,8 @@ module.exports = {
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: ['<rootDir>/test/setup/nativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
   // The first render in a test file transforms React Native when the cache is cold.
