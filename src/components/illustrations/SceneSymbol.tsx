@@ -1,0 +1,29 @@
+import { G } from 'react-native-svg';
+
+import { SYMBOLS, type SymbolId } from '@/domain/symbols';
+
+import { DrawingPaths } from '../symbols/DrawingPaths';
+import { SYMBOL_DRAWINGS } from '../symbols/drawings';
+import { LINE_WIDTH } from './IllustrationFrame';
+
+interface SceneSymbolProps {
+  symbolId: SymbolId;
+  /** In the illustration's view box units, like `centerY` and `width`. */
+  centerX: number;
+  centerY: number;
+  width: number;
+}
+
+/** Draws a furniture symbol inside an illustration's `Svg`. */
+export function SceneSymbol({ symbolId, centerX, centerY, width }: SceneSymbolProps) {
+  const symbol = SYMBOLS[symbolId];
+  const scale = width / symbol.width;
+  const left = centerX - width / 2;
+  const top = centerY - (symbol.height * scale) / 2;
+
+  return (
+    <G transform={`translate(${left} ${top}) scale(${scale})`} strokeWidth={LINE_WIDTH / scale}>
+      <DrawingPaths drawing={SYMBOL_DRAWINGS[symbolId]} />
+    </G>
+  );
+}

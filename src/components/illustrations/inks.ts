@@ -1,0 +1,9 @@
+import { boardColors } from '@/theme';
+
+/** The colours drawn on paper, which is light in both themes. */
+export const INKS = {
+  outline: boardColors.symbolOutline,
+  accent: '#AC4A26',
+  accentMuted: '#FAE9DF',
+  note: '#B8993E',
+} as const;

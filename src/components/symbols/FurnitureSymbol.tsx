@@ -1,0 +1,40 @@
+import Svg from 'react-native-svg';
+
+import { SYMBOLS, type SymbolId } from '@/domain/symbols';
+
+import { DrawingPaths } from './DrawingPaths';
+import { SYMBOL_DRAWINGS } from './drawings';
+
+/** In board units. */
+const OUTLINE_WIDTH = 1.7;
+
+interface FurnitureSymbolProps {
+  symbolId: SymbolId;
+  /** In points. `width` and `height` must be integers, because `Svg` truncates them. */
+  width: number;
+  height: number;
+  /** Points per board unit. With it, a resized symbol keeps the line weight of the others. */
+  scale?: number;
+}
+
+export function FurnitureSymbol({ symbolId, width, height, scale }: FurnitureSymbolProps) {
+  const symbol = SYMBOLS[symbolId];
+  const drawingScale = Math.sqrt((width * height) / (symbol.width * symbol.height));
+  const strokeWidth = (OUTLINE_WIDTH * (scale ?? drawingScale)) / drawingScale;
+  // Half of the outline lies outside the drawing's bounds.
+  const origin = -strokeWidth / 2;
+
+  return (
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`${origin} ${origin} ${symbol.width + strokeWidth} ${symbol.height + strokeWidth}`}
+      preserveAspectRatio="none"
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <DrawingPaths drawing={SYMBOL_DRAWINGS[symbolId]} />
+    </Svg>
+  );
+}
