@@ -1,10 +1,9 @@
-import { minBy } from 'es-toolkit';
-
 import { ROOM_COLORS } from './colors';
 import { convertRelativeToBoard, createRectAround, RELATIVE_CORNERS } from './geometry/frame';
 import { snapPoint } from './geometry/snapping';
 import type { Point } from './geometry/types';
 import { MAX_ELEMENT_SIDE, MAX_VERTEX_COUNT, MIN_VERTEX_COUNT } from './limits';
+import { findLeastUsedColor } from './palette';
 import type { BoardDocument, RoomElement, RoomShape } from './records';
 import { calculatePolygonArea, getRotatedBounds } from './roomGeometry';
 
@@ -38,11 +37,9 @@ const DEFAULT_ROOM_SIZE = { width: 400, height: 300 };
 /** In square board units. A smaller area is rounding error between collinear vertices. */
 const MIN_ROOM_AREA = 1;
 
-/** Returns the first colour that no room has or, once all are taken, the least used one. */
-function findNextFillColor(document: BoardDocument): string {
+function listFillColors(document: BoardDocument): string[] {
   const rooms = [...document.elements.values()].filter((element) => element.kind === 'room');
-  return minBy(ROOM_COLORS, ({ hex }) => rooms.filter(({ room }) => room.fillColor === hex).length)
-    .hex;
+  return rooms.map(({ room }) => room.fillColor);
 }
 
 export function createRoomDraft(
@@ -54,7 +51,7 @@ export function createRoomDraft(
   return {
     elementId: null,
     name: '',
-    fillColor: findNextFillColor(document),
+    fillColor: findLeastUsedColor(ROOM_COLORS, listFillColors(document)),
     shape,
     vertices: SHAPE_POINTS[shape].map((point) => convertRelativeToBoard(point, frame)),
     rotation: 0,
