@@ -41,7 +41,8 @@ export async function downscaleImage(
   });
   try {
     // Android's manipulator rejects the reference to an animation, which is not a bitmap.
-    return await encodeImage(decoded.isAnimated ? image.uri : decoded, decoded, encoding);
+    if (decoded.isAnimated && isSizeKnown) return await encodeImage(image.uri, image, encoding);
+    return await encodeImage(decoded, decoded, encoding);
   } finally {
     decoded.release();
     // `loadAsync` leaves a copy in the disk cache, which nothing else in the app uses.
