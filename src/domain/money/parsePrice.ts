@@ -80,14 +80,12 @@ export function parsePrice(text: string, currency: string, languageTag: string):
     throw new UserFacingError(`Check the separators. Write it like ${example}`);
   }
 
-  // Some shops print ".00" in a currency that has no minor unit.
-  const minorDigits = fraction === '00' ? '' : fraction;
-  if (minorDigits.length > digits) {
+  if (fraction.length > digits) {
     const limit = digits === 0 ? 'no' : `only ${digits}`;
     throw new UserFacingError(`${currency} has ${limit} decimal places. Write it like ${example}`);
   }
 
-  const priceMinor = Number(integer.replace(/\D/g, '') + minorDigits.padEnd(digits, '0'));
+  const priceMinor = Number(integer.replace(/\D/g, '') + fraction.padEnd(digits, '0'));
   if (priceMinor > MAX_PRICE_MAJOR * 10 ** digits) {
     throw new UserFacingError(
       `The highest price is ${MAX_PRICE_MAJOR.toLocaleString(languageTag)}`,
