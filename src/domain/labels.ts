@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { object, string, type ObjectSchema } from 'yup';
 
-import { LABEL_COLORS } from './colors';
+import { LABEL_COLORS, type NamedColor } from './colors';
 import { UserFacingError } from './errors';
 import { MAX_LABEL_COUNT, MAX_LABEL_NAME_LENGTH } from './limits';
 import type { Label } from './records';
@@ -23,7 +23,8 @@ export function findLabelByName(labels: readonly Label[], name: string): Label |
 
 /** Returns the first of the colours that `labels` use least. */
 export function getNextLabelColor(labels: readonly Label[]): string {
-  return minBy(LABEL_COLORS, ({ hex }) => labels.filter(({ color }) => color === hex).length).hex;
+  const countUses = (hex: string) => labels.filter(({ color }) => color === hex).length;
+  return minBy<NamedColor>(LABEL_COLORS, ({ hex }) => countUses(hex)).hex;
 }
 
 /** Returns a label ordered after `labels`. Throws a `UserFacingError` at the limit. */

@@ -35,14 +35,14 @@ function formatExample(currency: string, languageTag: string): string {
 /** Returns the digits and separators in `text`, after checking the signs around them. */
 function extractAmount(text: string, currency: string, languageTag: string): string {
   const [, prefix = '', amount, suffix = ''] = PRICE_PARTS.exec(text) ?? [];
-  if (prefix.includes('-')) throw new UserFacingError('A price can’t be negative');
+  if (prefix.includes('-')) throw new UserFacingError("A price can't be negative");
 
   const unexpectedSign = [prefix.trim(), suffix.trim()].find(
     (sign) => sign !== '' && !isSignOfCurrency(sign, currency, languageTag),
   );
   if (unexpectedSign && isSignOfAnyCurrency(unexpectedSign)) {
     throw new UserFacingError(
-      `Your prices are in ${currency}, not ${unexpectedSign}. Change the currency in Settings.`,
+      `Prices are in ${currency}, not ${unexpectedSign}. You can change that in Settings.`,
     );
   }
   if (unexpectedSign || !amount) {
