@@ -22,3 +22,17 @@ export function showErrorToast(error: unknown, fallbackMessage: string): void {
   toast.error(message, { id: TOAST_ID, duration: ERROR_DURATION_MS });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+/** Resolves to whether `operation` succeeded, after passing a rejection to `showErrorToast`. */
+export async function reportFailure(
+  operation: Promise<unknown>,
+  fallbackMessage: string,
+): Promise<boolean> {
+  try {
+    await operation;
+    return true;
+  } catch (error) {
+    showErrorToast(error, fallbackMessage);
+    return false;
+  }
+}

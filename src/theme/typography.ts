@@ -36,6 +36,7 @@ export const typography = {
   bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 19 },
   label: { fontFamily: fontFamilies.semiBold, fontSize: 14, lineHeight: 19 },
+  footnote: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: fontFamilies.bold,

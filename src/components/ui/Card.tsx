@@ -2,6 +2,8 @@ import { View, type ViewProps } from 'react-native';
 
 import { createThemedStyles, radius } from '@/theme';
 
+export const CARD_BORDER_WIDTH = 1;
+
 /** A raised surface without padding. */
 export function Card({ style, ...viewProps }: ViewProps) {
   const styles = useStyles();
@@ -10,7 +12,7 @@ export function Card({ style, ...viewProps }: ViewProps) {
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
-    borderWidth: 1,
+    borderWidth: CARD_BORDER_WIDTH,
     borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.surface,

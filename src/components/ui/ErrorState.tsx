@@ -1,0 +1,34 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { ErrorIllustration } from '../illustrations/ErrorIllustration';
+
+interface ErrorStateProps {
+  title: string;
+  message: string;
+  /** Retry shows a spinner until a returned promise settles. */
+  onRetry: () => Promise<void> | void;
+  /** For a screen that shows no header. */
+  onBack?: () => void;
+}
+
+export function ErrorState({ title, message, onRetry, onBack }: ErrorStateProps) {
+  const { runTask: retry, isRunning: isRetrying } = useExclusiveTask(onRetry);
+
+  return (
+    <EmptyState
+      illustration={<ErrorIllustration />}
+      title={title}
+      message={message}
+      action={
+        <>
+          <Button label="Retry" icon={RotateCw} isLoading={isRetrying} onPress={() => retry()} />
+          {onBack && <Button label="Back" variant="ghost" onPress={() => onBack()} />}
+        </>
+      }
+    />
+  );
+}

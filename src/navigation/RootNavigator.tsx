@@ -1,0 +1,38 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { BoardsScreen } from '@/screens/BoardsScreen';
+import { CurrencyScreen } from '@/screens/CurrencyScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { useTheme } from '@/theme';
+
+import { ScreenLayout } from './ScreenLayout';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const { isDark, colors } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // The iOS back swipe would compete with panning the canvas.
+          gestureEnabled: route.name !== 'Editor',
+        })}
+        screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+      >
+        <Stack.Screen name="Boards" component={BoardsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Currency" component={CurrencyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
