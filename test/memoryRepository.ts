@@ -1,5 +1,6 @@
 import { invariant, isNotNil, orderBy, sortBy, uniq } from 'es-toolkit';
 
+import { listImagePaths } from '@/domain/imageReferences';
 import { rescalePrice } from '@/domain/money/rescalePrice';
 import { applyPatch } from '@/domain/patch';
 import type { Board, BoardDocument, BoardElement, Settings } from '@/domain/records';
@@ -10,11 +11,6 @@ import { createDocument } from './records';
 export interface MemoryRepository extends Repository {
   /** Makes the next `failureCount` writes reject. `Infinity` fails all of them; 0 recovers. */
   failWrites(failureCount: number): void;
-}
-
-function getImagePath(element: BoardElement) {
-  if (element.kind === 'floorplan') return element.image.imagePath;
-  return element.kind === 'item' ? element.product.imagePath : null;
 }
 
 function rescaleElementPrice(element: BoardElement, fromCurrency: string, toCurrency: string) {
@@ -40,10 +36,6 @@ export function createMemoryRepository(): MemoryRepository {
     if (board) boards.set(boardId, { ...board, ...changes });
   }
 
-  function listElements() {
-    return [...documents.values()].flatMap(({ elements }) => [...elements.values()]);
-  }
-
   return {
     failWrites: (failureCount) => {
       remainingFailureCount = failureCount;
@@ -62,7 +54,8 @@ export function createMemoryRepository(): MemoryRepository {
       }),
 
     listPrices: async () =>
-      listElements()
+      [...documents.values()]
+        .flatMap(({ elements }) => [...elements.values()])
         .map((element) => (element.kind === 'item' ? element.product.priceMinor : null))
         .filter(isNotNil),
 
@@ -121,7 +114,8 @@ export function createMemoryRepository(): MemoryRepository {
 
     listImagePaths: async () => {
       const thumbnailPaths = [...boards.values()].map(({ thumbnailPath }) => thumbnailPath);
-      return uniq([...listElements().map(getImagePath), ...thumbnailPaths].filter(isNotNil));
+      const elementPaths = [...documents.values()].flatMap(listImagePaths);
+      return uniq([...elementPaths, ...thumbnailPaths.filter(isNotNil)]);
     },
   };
 }

@@ -9,6 +9,7 @@ import type { Board, BoardDocument } from '@/domain/records';
 import type { LoadedBoard } from '@/services/database/types';
 
 import { boardRecordsAtom, updateBoardRecordAtom } from './boardRecords';
+import { deleteUnreferencedImagesAtom } from './imageCleanup';
 import {
   discardPendingChangesAtom,
   pendingEditsAtom,
@@ -82,6 +83,7 @@ export const deleteBoardAtom = atom(null, async (get, set, boardId: string) => {
   await get(repositoryAtom).deleteBoard(boardId);
   set(boardRecordsAtom, (boards) => boards && boards.filter(({ id }) => id !== boardId));
   set(discardPendingChangesAtom, boardId);
+  await set(deleteUnreferencedImagesAtom);
 });
 
 /**

@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 
 import { UserFacingError } from '@/domain/errors';
 
+import { deleteUnreferencedImagesAtom } from './imageCleanup';
 import { repositoryAtom, servicesAtom } from './services';
 import { loadSettingsAtom } from './settings';
 
@@ -29,4 +30,5 @@ export const startAppAtom = atom(null, async (get, set) => {
     return;
   }
   set(startupStateAtom, { status: 'ready' });
+  await set(deleteUnreferencedImagesAtom);
 });

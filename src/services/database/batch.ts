@@ -10,8 +10,8 @@ function formatPlaceholders(values: readonly SqlValue[]) {
 }
 
 /**
- * Inserts `rows`, or updates those that exist. All rows have the same keys in the same order, and
- * the keys are column names. `INSERT OR REPLACE` would delete the dependent rows by cascade.
+ * Inserts `rows`, or updates those that exist. Every row lists the same columns in the same order,
+ * the primary key first. `INSERT OR REPLACE` would delete the dependent rows by cascade.
  */
 export async function upsertRows(
   connection: SqlConnection,
@@ -21,7 +21,7 @@ export async function upsertRows(
   const [firstRow] = rows;
   if (!firstRow) return;
   const columns = Object.keys(firstRow).map((column) => `"${column}"`);
-  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  const assignments = columns.slice(1).map((column) => `${column} = excluded.${column}`);
 
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
     const tuples = batch.map((row) => Object.values(row));
