@@ -3,6 +3,7 @@ import { atom, type Getter } from 'jotai';
 import { listImagePaths } from '@/domain/imageReferences';
 import { IMAGE_DIRECTORY } from '@/services/images/imagePaths';
 
+import { historyAtom } from './history';
 import { pendingPatchesAtom } from './saveQueue';
 import { repositoryAtom, servicesAtom } from './services';
 
@@ -15,8 +16,15 @@ export const retainImageAtom = atom(null, (_get, set, imagePath: string) => {
   return () => set(retainedPathsAtom, (paths) => paths.filter((path) => path !== imagePath));
 });
 
+/** The open document is not read, because it equals the stored records plus the pending patches. */
 function listPathsInMemory(get: Getter) {
-  return [...get(pendingPatchesAtom).flatMap(listImagePaths), ...get(retainedPathsAtom)];
+  const { undoStack, redoStack } = get(historyAtom);
+  const patches = [
+    ...get(pendingPatchesAtom),
+    ...undoStack.map((entry) => entry.before),
+    ...redoStack.map((entry) => entry.after),
+  ];
+  return [...patches.flatMap(listImagePaths), ...get(retainedPathsAtom)];
 }
 
 /**
