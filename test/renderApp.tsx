@@ -1,0 +1,40 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { invariant } from 'es-toolkit';
+
+import { App } from '@/App';
+import type { BoardDocument } from '@/domain/records';
+
+import { createBoard, createDocument } from './records';
+import { seedStorage, type StorageOptions } from './seedStorage';
+import { advanceTime } from './timers';
+
+const SAVE_DEADLINE_MS = 500;
+
+/** Renders the whole app on fake services and waits for startup to end. */
+export async function renderApp(options: StorageOptions = {}) {
+  const { services, repository } = await seedStorage(options);
+  render(<App services={services} />);
+  await advanceTime(0);
+  return { services, repository };
+}
+
+/** Renders the whole app with one board that holds `document`, and opens that board. */
+export async function renderEditor(
+  document: BoardDocument = createDocument(),
+  options: Omit<StorageOptions, 'boards'> = {},
+) {
+  const board = createBoard();
+  const { services, repository } = await renderApp({ ...options, boards: [{ board, document }] });
+  fireEvent.press(await screen.findByText(board.name));
+  await screen.findByRole('button', { name: 'Add room' });
+
+  /** Waits for auto-save, then returns the board's document from the repository. */
+  async function loadSavedDocument(): Promise<BoardDocument> {
+    await advanceTime(SAVE_DEADLINE_MS);
+    const loadedBoard = await repository.loadBoard(board.id);
+    invariant(loadedBoard, `Board ${board.id} is not in the repository`);
+    return loadedBoard.document;
+  }
+
+  return { services, repository, board, loadSavedDocument };
+}
