@@ -18,7 +18,6 @@ export const startupStateAtom = atom<StartupState>({ status: 'loading' });
 
 /** Opens storage and loads the settings. Never rejects: a failure becomes the startup state. */
 export const startAppAtom = atom(null, async (get, set) => {
-  set(startupStateAtom, { status: 'loading' });
   try {
     set(repositoryAtom, await get(servicesAtom).openRepository());
     await set(loadSettingsAtom);
