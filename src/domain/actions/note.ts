@@ -1,13 +1,11 @@
 import { getElementName } from '../elementNames';
-import { rotateVector } from '../geometry/point';
-import { resizeFrame } from '../geometry/transforms';
+import { convertRelativeToBoard, createRectAround } from '../geometry/frame';
+import { addPoints, rotateVector } from '../geometry/point';
 import type { Point, Size } from '../geometry/types';
 import { createHistoryEntry } from '../history';
 import type { BoardDocument, Note, NoteElement } from '../records';
 import { addElement, createCenteredFrame, createElementBase } from './addElement';
 import type { BoardAction } from './types';
-
-const BOTTOM_RIGHT_CORNER = { x: 1, y: 1 };
 
 export function findNote(document: BoardDocument, elementId?: string): NoteElement | undefined {
   const element = elementId === undefined ? undefined : document.elements.get(elementId);
@@ -16,15 +14,14 @@ export function findNote(document: BoardDocument, elementId?: string): NoteEleme
 
 /** Enlarges an unlocked `element` to at least `minSize`, holding its top-left corner fixed. */
 function growElement(element: NoteElement, minSize: Size): NoteElement {
-  const growth = {
-    x: Math.max(0, minSize.width - element.width),
-    y: Math.max(0, minSize.height - element.height),
-  };
-  if (element.locked || (growth.x === 0 && growth.y === 0)) return element;
+  const width = Math.max(element.width, minSize.width);
+  const height = Math.max(element.height, minSize.height);
+  if (element.locked || (width === element.width && height === element.height)) return element;
 
-  const offset = rotateVector(growth, element.rotation);
-  const options = { keepAspectRatio: false, snapToGrid: false };
-  return { ...element, ...resizeFrame(element, BOTTOM_RIGHT_CORNER, offset, options) };
+  const topLeftCorner = convertRelativeToBoard({ x: 0, y: 0 }, element);
+  const centerOffset = rotateVector({ x: width / 2, y: height / 2 }, element.rotation);
+  const center = addPoints(topLeftCorner, centerOffset);
+  return { ...element, ...createRectAround(center, { width, height }) };
 }
 
 export function addNote(
