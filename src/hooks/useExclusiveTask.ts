@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
 
 /** Returns `task` guarded so that a call made while it runs, as in a double tap, is ignored. */
-export function useExclusiveTask<Args extends unknown[]>(task: (...args: Args) => unknown) {
+export function useExclusiveTask<Args extends unknown[], Result>(
+  task: (...args: Args) => Promise<Result> | Result,
+) {
   const [isRunning, setIsRunning] = useState(false);
   // State alone would admit a second call that arrives before the next render.
   const isRunningRef = useRef(false);
@@ -11,11 +13,12 @@ export function useExclusiveTask<Args extends unknown[]>(task: (...args: Args) =
     setIsRunning(value);
   }
 
-  async function runTask(...args: Args) {
-    if (isRunningRef.current) return;
+  /** Resolves to `null` for an ignored call. */
+  async function runTask(...args: Args): Promise<Result | null> {
+    if (isRunningRef.current) return null;
 
     updateIsRunning(true);
-    await Promise.resolve(task(...args)).finally(() => updateIsRunning(false));
+    return Promise.resolve(task(...args)).finally(() => updateIsRunning(false));
   }
 
   return { runTask, isRunning };
