@@ -1,6 +1,6 @@
 import type { Label, Product } from './records';
 
-interface CartLine {
+export interface CartLine {
   readonly elementId: string;
   readonly product: Product;
 }
@@ -54,4 +54,9 @@ export function calculateCart(
     itemCount: lines.length,
     includedItemCount: lines.filter(({ product }) => product.includeInTotal).length,
   };
+}
+
+/** Returns "1 item", "2 items" and so on. */
+export function formatItemCount(itemCount: number): string {
+  return itemCount === 1 ? '1 item' : `${itemCount} items`;
 }

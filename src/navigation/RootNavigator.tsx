@@ -2,7 +2,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BoardsScreen } from '@/screens/BoardsScreen';
+import { CartScreen } from '@/screens/CartScreen';
 import { CurrencyScreen } from '@/screens/CurrencyScreen';
+import { LabelsScreen } from '@/screens/LabelsScreen';
+import { ProductFormScreen } from '@/screens/ProductFormScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { useTheme } from '@/theme';
 
@@ -32,6 +35,11 @@ export function RootNavigator() {
         <Stack.Screen name="Boards" component={BoardsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
+        <Stack.Screen name="Cart" component={CartScreen} />
+        <Stack.Screen name="Labels" component={LabelsScreen} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,13 +1,8 @@
-import { array, number, object, string, type ObjectSchema } from 'yup';
-
-import { UserFacingError } from '../errors';
 import { areLabelNamesEqual } from '../labels';
-import { MAX_BRAND_LENGTH, MAX_LABEL_NAME_LENGTH, MAX_PRODUCT_NAME_LENGTH } from '../limits';
 import { formatPriceInput } from '../money/formatMoney';
 import { parsePrice } from '../money/parsePrice';
 import type { Label, Product } from '../records';
-import { SYMBOL_IDS, type SymbolId } from '../symbols';
-import { createTextSchema } from '../text';
+import type { SymbolId } from '../symbols';
 import { inferSymbol } from './inferSymbol';
 import { parseLink } from './link';
 import { parseQuantity } from './quantity';
@@ -31,39 +26,6 @@ export interface ProductFormValues {
 
 export type ProductInput = Omit<Product, 'id' | 'includeInTotal' | 'labelIds'> &
   Pick<ProductFormValues, 'labelNames' | 'newPhotoAspectRatio'>;
-
-/** Returns a schema that reports the `UserFacingError` of `parseText` as its message. */
-function createParsedTextSchema(parseText: (text: string) => unknown) {
-  return string()
-    .defined()
-    .test((text, { createError }) => {
-      try {
-        parseText(text);
-        return true;
-      } catch (error) {
-        if (error instanceof UserFacingError) return createError({ message: error.message });
-        throw error;
-      }
-    });
-}
-
-export function createProductSchema(
-  currency: string,
-  languageTag: string,
-): ObjectSchema<ProductFormValues> {
-  return object({
-    name: createTextSchema(MAX_PRODUCT_NAME_LENGTH).required('Enter a name'),
-    brand: createTextSchema(MAX_BRAND_LENGTH),
-    price: createParsedTextSchema((text) => parsePrice(text, currency, languageTag)),
-    quantity: createParsedTextSchema(parseQuantity),
-    link: createParsedTextSchema(parseLink),
-    imagePath: string().nullable().defined(),
-    newPhotoAspectRatio: number().nullable().defined(),
-    symbolId: string().oneOf(SYMBOL_IDS).nullable().defined(),
-    labelNames: array(string().defined()).defined(),
-    pendingLabelName: createTextSchema(MAX_LABEL_NAME_LENGTH),
-  });
-}
 
 export const NEW_PRODUCT_VALUES: ProductFormValues = {
   name: '',
@@ -97,6 +59,10 @@ export function convertProductToFormValues(
   };
 }
 
+export function resolveSymbolId({ symbolId, name }: ProductFormValues): SymbolId {
+  return symbolId ?? inferSymbol(name);
+}
+
 /** Returns `labelNames` with `name`, unless it is blank or already present. */
 export function appendLabelName(labelNames: string[], name: string): string[] {
   const isPresent = labelNames.some((labelName) => areLabelNamesEqual(labelName, name));
@@ -117,7 +83,7 @@ export function convertFormValuesToInput(
     url: parseLink(values.link),
     imagePath: values.imagePath,
     newPhotoAspectRatio: values.newPhotoAspectRatio,
-    symbolId: values.symbolId ?? inferSymbol(values.name),
+    symbolId: resolveSymbolId(values),
     labelNames: appendLabelName(values.labelNames, values.pendingLabelName),
   };
 }

@@ -1,0 +1,76 @@
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { formatItemCount } from '@/domain/cart';
+import { useCartSummary } from '@/hooks/useCartSummary';
+import { contentColumn, createThemedStyles, layout, radius, spacing } from '@/theme';
+
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** The most characters that fit across the narrowest phone at the full font size. */
+const MAX_FULL_SIZE_LENGTH = 14;
+
+export function CartTotal() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { itemCount, includedItemCount, formattedTotal } = useCartSummary();
+  const isLongTotal = formattedTotal.length > MAX_FULL_SIZE_LENGTH;
+
+  return (
+    <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      <View accessible aria-live="polite" style={styles.summary}>
+        <View>
+          <Text variant="button" maxFontSizeMultiplier={layout.maxBarFontScale}>
+            Grand total
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={layout.maxBarFontScale}
+          >
+            {includedItemCount} of {formatItemCount(itemCount)} included
+          </Text>
+        </View>
+        <Text testID="grand-total" variant="amountLarge" style={isLongTotal && styles.longTotal}>
+          {formattedTotal}
+        </Text>
+      </View>
+      <View style={styles.note}>
+        <Icon icon={Info} size={16} color="textSecondary" />
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={layout.maxBarFontScale}
+          style={styles.noteText}
+        >
+          Products with several labels are counted once.
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  panel: {
+    ...contentColumn,
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.border}, ${shadows.sheet}`,
+  },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  longTotal: { fontSize: 20, lineHeight: 28 },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  noteText: { flex: 1 },
+}));

@@ -1,0 +1,93 @@
+import { useAtomValue } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LabelsIllustration } from '@/components/illustrations/LabelsIllustration';
+import { DeleteLabelDialog } from '@/components/labels/DeleteLabelDialog';
+import { LabelForm } from '@/components/labels/LabelForm';
+import { LabelList } from '@/components/labels/LabelList';
+import { NotSavedBanner } from '@/components/NotSavedBanner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { LABEL_LIMIT_MESSAGE } from '@/domain/labels';
+import { MAX_LABEL_COUNT } from '@/domain/limits';
+import type { Label } from '@/domain/records';
+import { labelSummariesAtom, type LabelSummary } from '@/store/cart';
+import { contentColumn, spacing } from '@/theme';
+
+export function LabelsScreen() {
+  const insets = useSafeAreaInsets();
+  const summaries = useAtomValue(labelSummariesAtom);
+  const [isCreating, setIsCreating] = useState(false);
+  const [labelToEdit, setLabelToEdit] = useState<Label | null>(null);
+  const [summaryToDelete, setSummaryToDelete] = useState<LabelSummary | null>(null);
+  const isAtLimit = summaries.length >= MAX_LABEL_COUNT;
+
+  const createButton = (
+    <Button
+      label="Create label"
+      icon={Plus}
+      disabled={isAtLimit}
+      onPress={() => setIsCreating(true)}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Labels" />
+      <NotSavedBanner />
+      {summaries.length === 0 ? (
+        <EmptyState
+          illustration={<LabelsIllustration />}
+          title="No labels yet"
+          message="Group items by room or priority, like Kitchen or Must buy, to see a subtotal for each."
+          action={createButton}
+        />
+      ) : (
+        <>
+          <ScrollView contentContainerStyle={styles.list}>
+            <LabelList
+              summaries={summaries}
+              onEdit={({ label }) => setLabelToEdit(label)}
+              onDelete={setSummaryToDelete}
+            />
+          </ScrollView>
+          <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+            <Text variant="caption" color="textSecondary" style={styles.limit}>
+              {isAtLimit ? LABEL_LIMIT_MESSAGE : `${summaries.length} of ${MAX_LABEL_COUNT} labels`}
+            </Text>
+            {createButton}
+          </View>
+        </>
+      )}
+      <Dialog isVisible={isCreating} title="New label" onClose={() => setIsCreating(false)}>
+        <LabelForm label={null} onClose={() => setIsCreating(false)} />
+      </Dialog>
+      <Dialog
+        isVisible={labelToEdit !== null}
+        title="Edit label"
+        onClose={() => setLabelToEdit(null)}
+      >
+        <LabelForm key={labelToEdit?.id} label={labelToEdit} onClose={() => setLabelToEdit(null)} />
+      </Dialog>
+      <DeleteLabelDialog summary={summaryToDelete} onClose={() => setSummaryToDelete(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...contentColumn, paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+  footer: {
+    ...contentColumn,
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  limit: { textAlign: 'center' },
+});
