@@ -13,11 +13,11 @@ export function CartIllustration({ width }: IllustrationProps) {
 
   return (
     <IllustrationFrame width={width}>
-      <G transform="translate(84 56) rotate(-14)">
+      <G transform="translate(77 52) rotate(-14)">
         <Paper path={traceRect(-22, -22, 44, 44, 7)} />
         <SceneSymbol symbolId="plant" centerX={0} centerY={0} width={32} />
       </G>
-      <G transform="translate(195 52) rotate(15)">
+      <G transform="translate(201 54) rotate(15)">
         <Paper path={traceRect(-24, -24, 48, 48, 7)} />
         <SceneSymbol symbolId="armchair" centerX={0} centerY={0} width={33} />
       </G>

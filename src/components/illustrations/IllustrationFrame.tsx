@@ -8,7 +8,7 @@ const VIEW_BOX_WIDTH = 260;
 const VIEW_BOX_HEIGHT = 200;
 
 /** In view box units. */
-export const LINE_WIDTH = 1;
+export const LINE_WIDTH = 0.9;
 
 export interface IllustrationProps {
   /** In points. The height follows from the aspect ratio. */
@@ -23,7 +23,7 @@ export function IllustrationFrame({
   const { colors } = useTheme();
 
   return (
-    <View aria-hidden testID="illustration">
+    <View aria-hidden>
       <Svg
         width={Math.round(width)}
         height={Math.round((width * VIEW_BOX_HEIGHT) / VIEW_BOX_WIDTH)}

@@ -12,17 +12,21 @@ interface SceneSymbolProps {
   centerX: number;
   centerY: number;
   width: number;
+  degrees?: number;
 }
 
 /** Draws a furniture symbol inside an illustration's `Svg`. */
-export function SceneSymbol({ symbolId, centerX, centerY, width }: SceneSymbolProps) {
+export function SceneSymbol({ symbolId, centerX, centerY, width, degrees = 0 }: SceneSymbolProps) {
   const symbol = SYMBOLS[symbolId];
   const scale = width / symbol.width;
-  const left = centerX - width / 2;
-  const top = centerY - (symbol.height * scale) / 2;
+  const transform = [
+    `translate(${centerX} ${centerY})`,
+    `rotate(${degrees}) scale(${scale})`,
+    `translate(${-symbol.width / 2} ${-symbol.height / 2})`,
+  ].join(' ');
 
   return (
-    <G transform={`translate(${left} ${top}) scale(${scale})`} strokeWidth={LINE_WIDTH / scale}>
+    <G transform={transform} strokeWidth={LINE_WIDTH / scale}>
       <DrawingPaths drawing={SYMBOL_DRAWINGS[symbolId]} />
     </G>
   );

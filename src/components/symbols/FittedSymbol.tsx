@@ -5,7 +5,7 @@ import { SYMBOLS, type SymbolId } from '@/domain/symbols';
 import { FurnitureSymbol } from './FurnitureSymbol';
 
 /** Every tile has the line weight of a symbol with this longest side, in board units. */
-const REFERENCE_SIDE = 90;
+const REFERENCE_SIDE = 75;
 
 interface FittedSymbolProps {
   symbolId: SymbolId;

@@ -6,7 +6,7 @@ import { DrawingPaths } from './DrawingPaths';
 import { SYMBOL_DRAWINGS } from './drawings';
 
 /** In board units. */
-const OUTLINE_WIDTH = 1.7;
+const OUTLINE_WIDTH = 1.5;
 
 interface FurnitureSymbolProps {
   symbolId: SymbolId;

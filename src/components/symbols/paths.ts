@@ -51,6 +51,18 @@ export function traceCushion(centerX: number, centerY: number, degrees: number):
   ].join(' ');
 }
 
+/** Traces a garment of 8 × 38 units on its hanger. */
+export function traceGarment(centerX: number, centerY: number, degrees: number): string {
+  const formatPoint = createPointFormatter(centerX, centerY, degrees);
+  return [
+    `M${formatPoint(-2.5, -17)}`,
+    `Q${formatPoint(0, -21)} ${formatPoint(2.5, -17)}`,
+    `Q${formatPoint(5.5, 0)} ${formatPoint(2.5, 17)}`,
+    `Q${formatPoint(0, 21)} ${formatPoint(-2.5, 17)}`,
+    `Q${formatPoint(-5.5, 0)} ${formatPoint(-2.5, -17)} Z`,
+  ].join(' ');
+}
+
 /** `count` evenly spaced copies of a shape around (`x`, `y`). At 0 degrees a shape points up. */
 interface RadialPattern {
   readonly x: number;

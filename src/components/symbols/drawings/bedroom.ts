@@ -1,7 +1,7 @@
 import { drawColoredLines, drawLines, drawShapes, type Drawing } from '../layers';
 import { PALETTE } from '../palette';
-import { traceCushion, traceRect } from '../paths';
-import { drawPottedPlant, drawTableLamp } from './parts';
+import { traceCushion, traceGarment, traceRect } from '../paths';
+import { drawBook, drawLamp, drawPottedPlant } from './parts';
 
 interface BedOptions {
   readonly width: number;
@@ -44,32 +44,33 @@ export const DOUBLE_BED = drawBed({
 });
 
 export const BEDSIDE_TABLE: Drawing = [
-  drawShapes(PALETTE.woodLight, traceRect(3, 31, 39, 9, 0, 2), 'M18.5 36 h8'),
-  drawShapes(PALETTE.wood, traceRect(0, 0, 45, 32, 3)),
-  ...drawTableLamp(22.5, 16),
+  drawShapes(PALETTE.woodLight, traceRect(0, 33, 45, 7, 0, 3), 'M18.5 36.5 h8'),
+  drawShapes(PALETTE.wood, traceRect(0, 0, 45, 33, 3, 0)),
+  drawBook(26.5, 8, PALETTE.blue),
+  ...drawLamp(13.5, 14, 10),
 ];
 
-const traceGarment = (x: number, length: number) => traceRect(x, 27 - length / 2, 8, length, 4);
-
 export const WARDROBE: Drawing = [
-  drawShapes(PALETTE.woodDark, traceRect(0, 0, 120, 57, 2), 'M60 50 V57 M53 57 V60 M67 57 V60'),
-  drawShapes(PALETTE.woodLight, traceRect(4.5, 4.5, 111, 45.5)),
-  drawShapes(PALETTE.blueDark, traceGarment(11, 36), traceGarment(63, 36)),
-  drawShapes(PALETTE.white, traceGarment(24, 31), traceGarment(76, 31)),
-  drawShapes(PALETTE.clay, traceGarment(37, 36), traceGarment(101, 33)),
-  drawShapes(PALETTE.sage, traceGarment(50, 29)),
-  drawLines('M4.5 27 H115.5'),
+  drawShapes(PALETTE.woodDark, traceRect(0, 0, 120, 53, 3, 0)),
+  drawShapes(PALETTE.woodLight, traceRect(4.5, 4.5, 111, 48.5)),
+  drawShapes(PALETTE.blueDark, traceGarment(16, 28, -5), traceGarment(72, 28, -3)),
+  drawShapes(PALETTE.white, traceGarment(30, 28, 3), traceGarment(87, 28, -9)),
+  drawShapes(PALETTE.clay, traceGarment(44, 28, 0), traceGarment(104, 28, 4)),
+  drawShapes(PALETTE.sage, traceGarment(58, 28, 7)),
+  // The rail, then the doors and their handles.
+  drawLines('M4.5 28 H115.5'),
+  drawShapes(PALETTE.wood, traceRect(0, 53, 120, 7, 0, 3), 'M60 53 V60 M48 56.5 h7 M65 56.5 h7'),
 ];
 
 export const CHEST_OF_DRAWERS: Drawing = [
-  // Two drawers, pulled out in steps, and their handles.
+  // Two rows of drawers, pulled out in steps, and their handles.
   drawShapes(
     PALETTE.woodLight,
-    traceRect(3, 32, 94, 9, 0, 2),
-    traceRect(6, 41, 88, 9, 0, 2),
-    'M23 36.5 h10 M67 36.5 h10 M23 45.5 h10 M67 45.5 h10',
+    traceRect(2, 33, 96, 8.5, 0, 2),
+    traceRect(4, 41.5, 92, 8.5, 0, 2),
+    'M50 33 V50 M22 37.3 h10 M68 37.3 h10 M22 45.8 h10 M68 45.8 h10',
   ),
-  drawShapes(PALETTE.wood, traceRect(0, 0, 100, 32, 3)),
-  drawShapes(PALETTE.blueLight, traceRect(54, 9, 34, 14, 7)),
-  ...drawPottedPlant(20, 16.5, 13),
+  drawShapes(PALETTE.wood, traceRect(0, 0, 100, 33, 3)),
+  drawBook(74, 6, PALETTE.clay),
+  ...drawPottedPlant(20, 16.5, 11),
 ];

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { drawColoredLines, drawShapes, fillAreas, type Drawing } from '../layers';
 import { PALETTE } from '../palette';
 import { traceCircle, traceLeaves, traceRays, traceRect } from '../paths';
+import { drawLamp } from './parts';
 
 /** Traces a diamond of `radius` in each cell of the rug's 5 × 3 pattern. */
 function traceRugDiamonds(radius: number) {
@@ -22,24 +23,16 @@ export const RUG: Drawing = [
   fillAreas(PALETTE.clay, ...traceRugDiamonds(5)),
 ];
 
-export const FLOOR_LAMP: Drawing = [
-  drawShapes(PALETTE.mustardLight, traceCircle(20, 20, 20)),
-  drawShapes(
-    PALETTE.mustard,
-    traceCircle(20, 20, 6.5),
-    traceRays({ x: 20, y: 20, count: 8, innerRadius: 11, outerRadius: 15 }),
-  ),
-];
+export const FLOOR_LAMP = drawLamp(20, 20, 20);
 
-const OUTER_LEAVES = { x: 25, y: 25, count: 4, outerRadius: 25 };
+const UPPER_LEAVES = { x: 25, y: 25, count: 5, outerRadius: 25, startDegrees: 9 };
 
 export const PLANT: Drawing = [
-  drawShapes(PALETTE.clay, traceCircle(25, 25, 17)),
-  drawShapes(PALETTE.leafDark, traceLeaves({ ...OUTER_LEAVES, outerRadius: 28, startDegrees: 49 })),
-  drawShapes(PALETTE.leaf, traceLeaves(OUTER_LEAVES)),
+  drawShapes(PALETTE.leafDark, traceLeaves({ ...UPPER_LEAVES, startDegrees: 45 })),
+  drawShapes(PALETTE.leaf, traceLeaves(UPPER_LEAVES)),
   drawColoredLines(
     PALETTE.leafDark,
-    traceRays({ ...OUTER_LEAVES, innerRadius: 7, outerRadius: 19 }),
+    traceRays({ ...UPPER_LEAVES, innerRadius: 8, outerRadius: 19 }),
   ),
 ];
 

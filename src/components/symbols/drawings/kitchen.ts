@@ -7,9 +7,9 @@ const SNOWFLAKE = { x: 32.5, y: 29, count: 6 };
 
 export const FRIDGE: Drawing = [
   drawShapes(PALETTE.blueLight, traceRect(0, 0, 65, 58, 4, 0)),
-  drawShapes(PALETTE.white, traceRect(0, 58, 32.5, 9, 0, 4), traceRect(32.5, 58, 32.5, 9, 0, 4)),
+  drawShapes(PALETTE.white, traceRect(0, 58, 32.5, 12, 0, 4), traceRect(32.5, 58, 32.5, 12, 0, 4)),
   drawLines(
-    'M25 67 V70 M40 67 V70',
+    'M19 64 h8 M38 64 h8',
     traceRays({ ...SNOWFLAKE, outerRadius: 18 }),
     traceChevrons({ ...SNOWFLAKE, innerRadius: 11, outerRadius: 15 }),
   ),
