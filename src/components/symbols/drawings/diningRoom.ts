@@ -1,4 +1,4 @@
-import { drawColoredLines, drawShapes, fillAreas, type Drawing } from '../layers';
+import { drawColoredLines, drawLines, drawShapes, fillAreas, type Drawing } from '../layers';
 import { PALETTE } from '../palette';
 import { traceCircle, traceRect } from '../paths';
 import { drawPottedPlant } from './parts';
@@ -39,10 +39,18 @@ export const ROUND_TABLE: Drawing = [
 ];
 
 export const CHAIR: Drawing = [
-  drawShapes(PALETTE.woodLight, traceRect(1.5, 6, 42, 39, 2, 13)),
-  drawShapes(PALETTE.sage, traceRect(6.5, 4, 32, 36, 0, 8.5)),
+  // The spindles between the back rail and the seat.
+  drawLines('M7 6 L10 16 M14.7 4 L16.2 16 M22.5 4 V16 M30.3 4 L28.8 16 M38 6 L35 16'),
+  drawShapes(
+    PALETTE.wood,
+    'M11 14 H34 Q40 14 41 20 L44.7 37 Q46 45 38 45 H7 Q-1 45 0.3 37 L4 20 Q5 14 11 14 Z',
+  ),
+  fillAreas(
+    PALETTE.woodLight,
+    'M12 18 H33 Q36.5 18 37.2 21.5 L40.5 37 Q41.2 41 37 41 H8 Q3.8 41 4.5 37 L7.8 21.5 Q8.5 18 12 18 Z',
+  ),
   drawShapes(
     PALETTE.woodDark,
-    'M3 2.5 Q22.5 -2.5 42 2.5 A4.1 4.1 0 0 1 40 10.4 Q22.5 6 5 10.4 A4.1 4.1 0 0 1 3 2.5 Z',
+    'M4.5 2.5 Q22.5 -2.5 40.5 2.5 A2.8 2.8 0 0 1 39 7.8 Q22.5 3.4 6 7.8 A2.8 2.8 0 0 1 4.5 2.5 Z',
   ),
 ];
