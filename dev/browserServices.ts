@@ -2,6 +2,7 @@ import { deviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
 
 import { injectRepositoryFaults } from './repositoryFaults';
+import { addSampleBoard } from './sampleBoard/addSampleBoard';
 import { captureView } from './standIns/captureView';
 import { createBrowserFileStore } from './standIns/fileStore';
 import { createBrowserPermissions } from './standIns/permissions';
@@ -17,6 +18,7 @@ export function createBrowserServices(switches: Switches): Services {
       deviceServices.openRepository(),
       fileStore.loadFiles(),
     ]);
+    if (switches.hasSampleBoard) await addSampleBoard(repository, fileStore);
     return repository;
   }
 

@@ -17,6 +17,8 @@ export function parseSwitches(queryString: string) {
   }
 
   return {
+    /** A furnished home is added to the boards, unless it is already there. */
+    hasSampleBoard: parseFlag('sampleBoard'),
     /** Library and camera access are refused until the user opens Settings. */
     isPermissionDenied: parameters.get('permission') === 'denied',
     /** Image files stored before this launch cannot be found. */
