@@ -36,5 +36,7 @@ export async function renderEditor(
     return loadedBoard.document;
   }
 
-  return { services, repository, board, loadSavedDocument };
+  const loadSavedElements = async () => [...(await loadSavedDocument()).elements.values()];
+
+  return { services, repository, board, loadSavedDocument, loadSavedElements };
 }
