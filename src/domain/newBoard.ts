@@ -1,6 +1,6 @@
 import type { Board } from './records';
 
-const INITIAL_VIEWPORT = { x: 0, y: 0, zoom: 0.5 };
+export const INITIAL_VIEWPORT = { x: 0, y: 0, zoom: 0.5 };
 
 export function createNewBoard(id: string, name: string, now: number): Board {
   return {

@@ -8,11 +8,11 @@ import { deleteUnreferencedImagesAtom } from './imageCleanup';
 import { openBoardAtom } from './openBoard';
 import { drawingVerticesAtom, roomDraftAtom } from './roomDraft';
 import { flushSaveQueueAtom } from './saveQueue';
-import { selectedElementIdAtom } from './selection';
+import { lockedDragAtom, selectedElementIdAtom } from './selection';
 import { viewportAtom } from './viewport';
 
 export const startBoardSessionAtom = atom(null, (_get, set, { board, document }: LoadedBoard) => {
-  set(openBoardAtom, { id: board.id, name: board.name, document });
+  set(openBoardAtom, { id: board.id, document });
   set(viewportAtom, board.viewport);
 });
 
@@ -21,6 +21,7 @@ export const endBoardSessionAtom = atom(null, async (_get, set) => {
   set(openBoardAtom, null);
   set(historyAtom, RESET);
   set(selectedElementIdAtom, null);
+  set(lockedDragAtom, null);
   set(roomDraftAtom, null);
   set(drawingVerticesAtom, null);
   await set(flushSaveQueueAtom);

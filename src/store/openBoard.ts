@@ -8,14 +8,11 @@ import type { BoardDocument, Product } from '@/domain/records';
 
 interface OpenBoard {
   readonly id: string;
-  readonly name: string;
   readonly document: BoardDocument;
 }
 
 /** Change the document through `commitActionAtom`, which also records and saves the change. */
 export const openBoardAtom = atom<OpenBoard | null>(null);
-
-export const boardNameAtom = atom((get) => get(openBoardAtom)?.name ?? '');
 
 export const documentAtom = atom((get) => get(openBoardAtom)?.document ?? EMPTY_DOCUMENT);
 

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-import { documentAtom } from './openBoard';
+import { documentAtom, layersAtom } from './openBoard';
 
 export const selectedElementIdAtom = atom<string | null>(null);
 
@@ -9,3 +9,14 @@ export const selectedElementAtom = atom((get) => {
   const elementId = get(selectedElementIdAtom);
   return elementId === null ? null : (get(documentAtom).elements.get(elementId) ?? null);
 });
+
+/** The latest attempt to drag a locked element. Each attempt is a new object. */
+export const lockedDragAtom = atom<{ readonly elementId: string } | null>(null);
+
+export const canBringForwardAtom = atom(
+  (get) => get(layersAtom).at(-1) !== get(selectedElementAtom),
+);
+
+export const canSendBackwardAtom = atom(
+  (get) => get(layersAtom).at(0) !== get(selectedElementAtom),
+);

@@ -5,14 +5,16 @@ import type { Frame, Point, Size } from '../geometry/types';
 import { createHistoryEntry } from '../history';
 import { findDefaultLayerIndex, insertLayer, sortElementsByZ } from '../layers';
 import { MAX_ELEMENT_COUNT } from '../limits';
-import type { BoardDocument, BoardElement, Label } from '../records';
+import type { BoardElement, Label } from '../records';
 import type { ActionContext } from './types';
 
-export function assertElementCapacity(document: BoardDocument): void {
+/** An action that changes nothing, and is refused if the board is full. */
+export function checkElementCapacity({ document }: ActionContext): null {
   if (document.elements.size >= MAX_ELEMENT_COUNT) {
     const limit = MAX_ELEMENT_COUNT.toLocaleString('en');
     throw new UserFacingError(`A board holds up to ${limit} elements. Delete one to add another.`);
   }
+  return null;
 }
 
 /** Returns an unrotated frame of `size` around `center`, on the grid if grid snap is on. */
@@ -33,7 +35,7 @@ export function addElement(
   element: BoardElement,
   labels: readonly Label[] = [],
 ) {
-  assertElementCapacity(context.document);
+  checkElementCapacity(context);
   const layers = sortElementsByZ(context.document);
   const elements = insertLayer(layers, element, findDefaultLayerIndex(layers, element));
   return createHistoryEntry(context, `Add ${getElementName(element)}`, { elements, labels });

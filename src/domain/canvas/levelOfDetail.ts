@@ -3,6 +3,8 @@ import { sumBy } from 'es-toolkit';
 import { getCenter } from '../geometry/frame';
 import type { Frame, Size, Viewport } from '../geometry/types';
 import { convertBoardToScreen } from '../geometry/viewport';
+import type { BoardElement } from '../records';
+import { CAPTION_HEIGHT } from './captions';
 
 // A phone rasterises each Svg, Text and image at its layout size, at 4 bytes per physical pixel,
 // and Android crashes on a bitmap above 100 MB. So an element is laid out at a bounded
@@ -11,9 +13,9 @@ const MAX_RASTER_SIDE_PIXELS = 2048;
 const MAX_NEAR_RASTER_PIXELS = 64 * 2 ** 20;
 const FAR_RASTER_SCALE = 1 / 8;
 
-export interface Display {
+/** The window's size in points, and what it shows. */
+interface Display extends Size {
   readonly viewport: Viewport;
-  readonly canvasSize: Size;
   readonly pixelRatio: number;
 }
 
@@ -23,11 +25,11 @@ function getZoomStep(zoom: number): number {
 }
 
 /** Rounds to a power of √2, which keeps captions within 20% of their screen size. */
-export function getCaptionZoom(zoom: number): number {
+function getCaptionZoom(zoom: number): number {
   return 2 ** (Math.round(2 * Math.log2(zoom)) / 2);
 }
 
-export function getMaxRasterScale({ width, height }: Size, pixelRatio: number): number {
+function getMaxRasterScale({ width, height }: Size, pixelRatio: number): number {
   return Math.floor(MAX_RASTER_SIDE_PIXELS / pixelRatio) / Math.max(width, height);
 }
 
@@ -39,13 +41,13 @@ export function getRasterSize({ width, height }: Size, rasterScale: number): Siz
   };
 }
 
-/** Returns whether `frame` may reach within half a screen of the canvas. */
-function isNearViewport(frame: Frame, { viewport, canvasSize }: Display): boolean {
+/** Returns whether `frame` may reach within half a window's size of the window. */
+function isNearViewport(frame: Frame, { viewport, width, height }: Display): boolean {
   const center = convertBoardToScreen(getCenter(frame), viewport);
   const radius = (Math.hypot(frame.width, frame.height) / 2) * viewport.zoom;
   return (
-    Math.abs(center.x - canvasSize.width / 2) <= canvasSize.width + radius &&
-    Math.abs(center.y - canvasSize.height / 2) <= canvasSize.height + radius
+    Math.abs(center.x - width / 2) <= width + radius &&
+    Math.abs(center.y - height / 2) <= height + radius
   );
 }
 
@@ -56,17 +58,31 @@ function countRasterPixels(frames: readonly Frame[], scale: number, pixelRatio: 
   });
 }
 
-/** Returns a function that gives the raster scale of each of `frames`, with their total bounded. */
-export function createRasterScaleResolver(frames: readonly Frame[], display: Display) {
-  const { viewport, pixelRatio } = display;
+/** Returns the raster scale for elements near the viewport, lowered until their total fits. */
+function calculateNearScale(frames: readonly Frame[], display: Display): number {
   const nearFrames = frames.filter((frame) => isNearViewport(frame, display));
-  let nearScale = getZoomStep(viewport.zoom);
-  while (countRasterPixels(nearFrames, nearScale, pixelRatio) > MAX_NEAR_RASTER_PIXELS) {
-    nearScale /= 2;
+  let scale = getZoomStep(display.viewport.zoom);
+  while (countRasterPixels(nearFrames, scale, display.pixelRatio) > MAX_NEAR_RASTER_PIXELS) {
+    scale /= 2;
   }
+  return scale;
+}
+
+/** Returns each element with its raster scale, and its caption zoom if it has room for one. */
+export function calculateElementDetails(elements: readonly BoardElement[], display: Display) {
+  const nearScale = calculateNearScale(elements, display);
   const farScale = Math.min(nearScale, FAR_RASTER_SCALE);
-  return (frame: Frame): number => {
-    const scale = isNearViewport(frame, display) ? nearScale : farScale;
-    return Math.min(scale, getMaxRasterScale(frame, pixelRatio));
-  };
+  const captionZoom = getCaptionZoom(display.viewport.zoom);
+
+  return elements.map((element) => {
+    const maxScale = getMaxRasterScale(element, display.pixelRatio);
+    const scale = isNearViewport(element, display) ? nearScale : farScale;
+    const hasCaption = Math.min(element.width, element.height) * captionZoom >= CAPTION_HEIGHT;
+    return {
+      element,
+      // A plan keeps all its pixels at any layout size, and iOS reloads it when that size changes.
+      rasterScale: element.kind === 'floorplan' ? maxScale : Math.min(scale, maxScale),
+      captionZoom: hasCaption ? captionZoom : null,
+    };
+  });
 }

@@ -15,15 +15,16 @@ export function getEdges(vertices: readonly Point[]): Segment[] {
   return vertices.flatMap((_, index) => getEdge(vertices, index) ?? []);
 }
 
-/** Uses the even-odd rule: counts the edges that a ray from `point` to the right crosses. */
+/** Returns the x coordinates at which the polygon's edges cross the horizontal line at `y`. */
+export function findCrossings(vertices: readonly Point[], y: number): number[] {
+  return getEdges(vertices)
+    .filter(({ start, end }) => Math.min(start.y, end.y) <= y && y < Math.max(start.y, end.y))
+    .map(({ start, end }) => start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x));
+}
+
+/** Uses the even-odd rule. */
 export function isPointInPolygon(point: Point, vertices: readonly Point[]): boolean {
-  const crossedEdges = getEdges(vertices).filter(({ start, end }) => {
-    const isStartBelow = start.y > point.y;
-    const isEndBelow = end.y > point.y;
-    if (isStartBelow === isEndBelow) return false;
-    return point.x < start.x + ((point.y - start.y) / (end.y - start.y)) * (end.x - start.x);
-  });
-  return crossedEdges.length % 2 === 1;
+  return findCrossings(vertices, point.y).filter((x) => x > point.x).length % 2 === 1;
 }
 
 export function getDistanceToSegment(point: Point, { start, end }: Segment): number {

@@ -1,0 +1,68 @@
+import polylabel from 'polylabel';
+
+import {
+  convertBoardToRelative,
+  convertRelativeToBoard,
+  getBounds,
+  getCenter,
+  getCorners,
+} from '../geometry/frame';
+import { findCrossings } from '../geometry/polygon';
+import type { Point } from '../geometry/types';
+import type { ItemElement, RoomElement } from '../records';
+import { countCharacters } from '../text';
+
+// All lengths are in screen points.
+export const CAPTION_HEIGHT = 16;
+const AVERAGE_CHARACTER_WIDTH = 5.2;
+/** A caption with at least this width is truncated instead of hidden. */
+const MIN_TRUNCATED_WIDTH = 96;
+/** On a smaller item a caption would cover most of the picture. */
+const MIN_ITEM_AREA = 2200;
+
+export interface CaptionLayout {
+  /** As fractions of the element's width and height. */
+  readonly center: Point;
+  readonly maxWidth: number;
+}
+
+function fitsText(text: string, width: number): boolean {
+  return width >= Math.min(countCharacters(text) * AVERAGE_CHARACTER_WIDTH, MIN_TRUNCATED_WIDTH);
+}
+
+export function formatQuantitySuffix(quantity: number): string {
+  return quantity > 1 ? `×${quantity}` : '';
+}
+
+/** Returns `null` if the item is too small for its caption at `zoom`. */
+export function calculateItemCaption(element: ItemElement, zoom: number): CaptionLayout | null {
+  const { name, quantity, imagePath, symbolId } = element.product;
+  const bounds = getBounds(getCorners(element));
+  const isLargeEnough = element.width * element.height * zoom ** 2 >= MIN_ITEM_AREA;
+  const text = `${name} ${formatQuantitySuffix(quantity)}`;
+  if (!isLargeEnough || !fitsText(text, bounds.width * zoom)) return null;
+
+  // The centre of a photo is its subject, and the centre of a rug is usually under a table.
+  const isAtBottom = imagePath !== null || symbolId === 'rug';
+  const { x, y } = getCenter(bounds);
+  const center = { x, y: isAtBottom ? y + bounds.height / 2 - CAPTION_HEIGHT / 2 / zoom : y };
+  return {
+    center: convertBoardToRelative(center, element),
+    maxWidth: bounds.width * zoom + 2 * CAPTION_HEIGHT,
+  };
+}
+
+/** Places the name where the polygon is deepest. Returns `null` if it does not fit at `zoom`. */
+export function calculateRoomCaption(element: RoomElement, zoom: number): CaptionLayout | null {
+  const { name, points } = element.room;
+  if (name === '') return null;
+  const vertices = points.map((point) => convertRelativeToBoard(point, element));
+  const precision = Math.max(element.width, element.height) / 50;
+  const [poleX, y] = polylabel([vertices.map((vertex) => [vertex.x, vertex.y])], precision);
+  const crossings = findCrossings(vertices, y);
+  const left = Math.max(...crossings.filter((x) => x <= poleX));
+  const right = Math.min(...crossings.filter((x) => x >= poleX));
+  const maxWidth = (right - left) * zoom;
+  if (!Number.isFinite(maxWidth) || !fitsText(name, maxWidth - CAPTION_HEIGHT / 2)) return null;
+  return { center: convertBoardToRelative({ x: (left + right) / 2, y }, element), maxWidth };
+}
