@@ -1,0 +1,63 @@
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { STEP_TRANSFORMS } from '@/domain/canvas/stepTransforms';
+import { getAccessibleName } from '@/domain/elementNames';
+import { getFrame } from '@/domain/geometry/frame';
+import type { BoardElement } from '@/domain/records';
+import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
+
+import { ElementAnimator, type ElementAnimatedStyle } from './ElementAnimator';
+import { ELEMENT_BOX_STYLE, getElementTransform } from './elements/elementBox';
+import { ElementContent } from './elements/ElementContent';
+import type { ElementContentProps } from './elements/types';
+
+const LOCKED_ACTIONS = [{ name: 'activate' }];
+const UNLOCKED_ACTIONS = [
+  ...LOCKED_ACTIONS,
+  ...STEP_TRANSFORMS.map(({ label }) => ({ name: label, label })),
+];
+
+interface CanvasElementProps extends ElementContentProps {
+  /** `null` unless this element is selected. */
+  selection: CanvasValues['selection'] | null;
+  onAccessibilityAction: (element: BoardElement, actionName: string) => void;
+}
+
+export const CanvasElement = memo(function CanvasElement({
+  element,
+  rasterScale,
+  captionZoom,
+  selection,
+  onAccessibilityAction,
+}: CanvasElementProps) {
+  const [animatedStyle, setAnimatedStyle] = useState<ElementAnimatedStyle | null>(null);
+
+  return (
+    <Animated.View
+      testID={`element-${element.kind}`}
+      accessible
+      role="button"
+      aria-label={getAccessibleName(element)}
+      aria-selected={selection !== null}
+      accessibilityActions={element.locked ? LOCKED_ACTIONS : UNLOCKED_ACTIONS}
+      onAccessibilityAction={(event) =>
+        onAccessibilityAction(element, event.nativeEvent.actionName)
+      }
+      style={[styles.box, { transform: getElementTransform(element) }, animatedStyle]}
+    >
+      <ElementContent element={element} rasterScale={rasterScale} captionZoom={captionZoom} />
+      {(selection !== null || animatedStyle !== null) && (
+        <ElementAnimator
+          elementId={element.id}
+          frame={getFrame(element)}
+          selection={selection}
+          onStyleCreate={setAnimatedStyle}
+        />
+      )}
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({ box: ELEMENT_BOX_STYLE });

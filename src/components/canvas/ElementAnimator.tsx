@@ -1,0 +1,40 @@
+import { useLayoutEffect } from 'react';
+import { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { Frame } from '@/domain/geometry/types';
+import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
+
+import { getElementTransform } from './elements/elementBox';
+
+export type ElementAnimatedStyle = ReturnType<
+  typeof useAnimatedStyle<{ transform: ReturnType<typeof getElementTransform> }>
+>;
+
+interface ElementAnimatorProps {
+  elementId: string;
+  frame: Frame;
+  /** `null` while the element is not selected, so that its style depends on no shared value. */
+  selection: CanvasValues['selection'] | null;
+  onStyleCreate: (style: ElementAnimatedStyle) => void;
+}
+
+/**
+ * Creates an element's animated style. It is a component so that only elements that have been
+ * selected pay for the hook. It then stays mounted: on a phone, Reanimated keeps a view's last
+ * animated transform in force over any later static one.
+ */
+export function ElementAnimator({
+  elementId,
+  frame,
+  selection,
+  onStyleCreate,
+}: ElementAnimatorProps) {
+  const style = useAnimatedStyle(() => {
+    const target = selection?.get();
+    return { transform: getElementTransform(target?.id === elementId ? target : frame) };
+  });
+
+  useLayoutEffect(() => onStyleCreate(style), [onStyleCreate, style]);
+
+  return null;
+}

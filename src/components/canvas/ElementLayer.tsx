@@ -1,0 +1,36 @@
+import { useAtomValue } from 'jotai';
+import { useWindowDimensions } from 'react-native';
+
+import { calculateElementDetails } from '@/domain/canvas/levelOfDetail';
+import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
+import { useElementAccessibility } from '@/hooks/canvas/useElementAccessibility';
+import { layersAtom } from '@/store/openBoard';
+import { adjustedRoomIdAtom } from '@/store/roomDraft';
+import { selectedElementIdAtom } from '@/store/selection';
+import { viewportAtom } from '@/store/viewport';
+
+import { CanvasElement } from './CanvasElement';
+
+/** An element renders only when its own record, selection or level of detail changes. */
+export function ElementLayer({ selection }: Pick<CanvasValues, 'selection'>) {
+  const layers = useAtomValue(layersAtom);
+  const viewport = useAtomValue(viewportAtom);
+  const selectedElementId = useAtomValue(selectedElementIdAtom);
+  const adjustedRoomId = useAtomValue(adjustedRoomIdAtom);
+  const { width, height, scale } = useWindowDimensions();
+  const handleAccessibilityAction = useElementAccessibility();
+  // The draft stands in for a room while its vertices are being adjusted.
+  const elements = layers.filter(({ id }) => id !== adjustedRoomId);
+  const details = calculateElementDetails(elements, { viewport, width, height, pixelRatio: scale });
+
+  return details.map(({ element, rasterScale, captionZoom }) => (
+    <CanvasElement
+      key={element.id}
+      element={element}
+      rasterScale={rasterScale}
+      captionZoom={captionZoom}
+      selection={element.id === selectedElementId ? selection : null}
+      onAccessibilityAction={handleAccessibilityAction}
+    />
+  ));
+}

@@ -1,0 +1,59 @@
+import { range } from 'es-toolkit';
+import { useAtomValue } from 'jotai';
+import { StyleSheet, Text, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { convertBoardToScreen } from '@/domain/geometry/viewport';
+import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
+import { drawingVerticesAtom } from '@/store/roomDraft';
+import { boardColors, fontFamilies } from '@/theme';
+
+import { Edge } from './Edge';
+import { Marker } from './Marker';
+
+const CLOSING_EDGE_OPACITY = 0.35;
+
+/** The edges and numbered vertices of the room being drawn, at screen size. */
+export function DraftOutline({ viewport, vertices }: Pick<CanvasValues, 'viewport' | 'vertices'>) {
+  const vertexCount = useAtomValue(drawingVerticesAtom)?.length ?? 0;
+  const indexes = range(vertexCount);
+  const points = useDerivedValue(() =>
+    (vertices.get() ?? []).map((vertex) => convertBoardToScreen(vertex, viewport.get())),
+  );
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {indexes.map((index) => (
+        <Edge
+          key={index}
+          points={points}
+          index={index}
+          opacity={index === vertexCount - 1 ? CLOSING_EDGE_OPACITY : 1}
+        />
+      ))}
+      {indexes.map((index) => (
+        <Marker
+          key={index}
+          testID="draft-vertex"
+          points={points}
+          index={index}
+          diameter={24}
+          style={styles.vertex}
+        >
+          <Text allowFontScaling={false} style={styles.number}>
+            {index + 1}
+          </Text>
+        </Marker>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  vertex: {
+    borderWidth: 1,
+    borderColor: boardColors.paper,
+    backgroundColor: boardColors.selectionStrong,
+  },
+  number: { fontFamily: fontFamilies.bold, fontSize: 12, color: boardColors.paper },
+});
