@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BoardsScreen } from '@/screens/BoardsScreen';
 import { CartScreen } from '@/screens/CartScreen';
 import { CurrencyScreen } from '@/screens/CurrencyScreen';
+import { EditorScreen } from '@/screens/EditorScreen';
 import { LabelsScreen } from '@/screens/LabelsScreen';
 import { ProductFormScreen } from '@/screens/ProductFormScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -33,6 +34,7 @@ export function RootNavigator() {
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       >
         <Stack.Screen name="Boards" component={BoardsScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="Cart" component={CartScreen} />

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCanvasValues } from '@/hooks/canvas/useCanvasValues';
+import { useFitViewport } from '@/hooks/canvas/useFitViewport';
+import { useElementTools } from '@/hooks/useElementTools';
+import { useFloorplanImport } from '@/hooks/useFloorplanImport';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useRoomDrawing } from '@/hooks/useRoomDrawing';
+import { isBoardEmptyAtom } from '@/store/openBoard';
+import { isDrawingAtom } from '@/store/roomDraft';
+
+import { ImportProgress } from '../images/ImportProgress';
+import { PermissionSheet } from '../images/PermissionSheet';
+import { NotSavedBanner } from '../NotSavedBanner';
+import { BoardSummary } from './BoardSummary';
+import { DrawingPanel } from './DrawingPanel';
+import { EditorHeader } from './EditorHeader';
+import { EmptyBoardCard } from './EmptyBoardCard';
+import { FloatingHistoryButtons } from './HistoryButtons';
+import { SelectionMenu } from './SelectionMenu';
+import { ToolbarRail } from './ToolbarRail';
+import { ToolbarSheet } from './ToolbarSheet';
+import { VisibleArea } from './VisibleArea';
+import { ZoomButton } from './ZoomButton';
+import { Canvas } from '../canvas/Canvas';
+import { RoomShapeSheet } from '../room/RoomShapeSheet';
+
+/** A shorter rail has no room for Undo and Redo. */
+const MIN_FULL_RAIL_WINDOW_HEIGHT = 700;
+
+/** Lays out the canvas and the toolbars of the open board. */
+export function BoardEditor({ boardName }: { boardName: string }) {
+  const navigation = useNavigation();
+  const { right, bottom } = useSafeAreaInsets();
+  const hasRail = useIsWideLayout();
+  const hasFullRail = useWindowDimensions().height >= MIN_FULL_RAIL_WINDOW_HEIGHT && hasRail;
+  const isBoardEmpty = useAtomValue(isBoardEmptyAtom);
+  const isDrawing = useAtomValue(isDrawingAtom);
+  const canvasValues = useCanvasValues();
+  const { fitContent, fitSelection } = useFitViewport(canvasValues.viewport);
+  const { cancelDrawing } = useRoomDrawing();
+  const floorplanImport = useFloorplanImport(fitSelection);
+  const tools = useElementTools(floorplanImport);
+  const toolHandlers = {
+    onAddElement: tools.startAdding,
+    onOpenCart: () => navigation.navigate('Cart'),
+  };
+
+  return (
+    <View style={styles.fill}>
+      <EditorHeader
+        title={boardName}
+        subtitle={isDrawing ? 'Drawing a room' : <BoardSummary />}
+        action={<ZoomButton onPress={fitContent} />}
+        onBack={isDrawing ? cancelDrawing : () => navigation.goBack()}
+      />
+      <NotSavedBanner />
+      <View style={styles.body}>
+        {hasRail && <ToolbarRail {...toolHandlers} isCompact={!hasFullRail} disabled={isDrawing} />}
+        <View style={styles.fill}>
+          <Canvas values={canvasValues} />
+          <View style={[styles.controls, hasRail && { right, bottom }]}>
+            {!isDrawing && !hasFullRail && <FloatingHistoryButtons />}
+            <VisibleArea>
+              {isBoardEmpty && !isDrawing && !floorplanImport.isProcessing && (
+                <EmptyBoardCard onAddFloorplan={() => tools.startAdding('floorplan')} />
+              )}
+              {floorplanImport.isProcessing && <ImportProgress />}
+            </VisibleArea>
+            {isDrawing ? <DrawingPanel /> : <SelectionMenu onEdit={tools.startEditing} />}
+            {!isDrawing && !hasRail && <ToolbarSheet {...toolHandlers} />}
+          </View>
+        </View>
+      </View>
+      <RoomShapeSheet
+        isVisible={tools.isChoosingShape}
+        onSelect={tools.chooseShape}
+        onClose={tools.cancelShapeChoice}
+      />
+      <PermissionSheet
+        source={floorplanImport.deniedSource}
+        purpose="floorplan"
+        onClose={floorplanImport.dismissDenial}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { flex: 1, flexDirection: 'row' },
+  controls: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});

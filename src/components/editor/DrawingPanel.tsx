@@ -1,0 +1,106 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAtomValue, useSetAtom } from 'jotai';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_VERTEX_COUNT } from '@/domain/limits';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useRoomDrawing } from '@/hooks/useRoomDrawing';
+import {
+  canUndoDrawingStepAtom,
+  drawingVerticesAtom,
+  undoDrawingStepAtom,
+} from '@/store/roomDraft';
+import { contentColumn, createThemedStyles, layout, radius, spacing } from '@/theme';
+
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+function formatHint(vertexCount: number): string {
+  if (vertexCount === 0) return 'Pinch to zoom in for precision';
+  if (vertexCount < MIN_VERTEX_COUNT) return `Tap at least ${MIN_VERTEX_COUNT - vertexCount} more`;
+  return `${vertexCount} corners · drag one to adjust it`;
+}
+
+export function DrawingPanel() {
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const vertexCount = useAtomValue(drawingVerticesAtom)?.length ?? 0;
+  const canUndoStep = useAtomValue(canUndoDrawingStepAtom);
+  const undoStep = useSetAtom(undoDrawingStepAtom);
+  const { finishDrawing, cancelDrawing } = useRoomDrawing();
+  useAndroidBack(useIsFocused(), cancelDrawing);
+
+  return (
+    <View style={isWide ? styles.floatingPanel : [styles.sheet, { paddingBottom: bottomInset }]}>
+      <View style={[styles.row, isWide && styles.flexible]}>
+        <View style={styles.flexible}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={layout.maxBarFontScale}>
+            Tap each corner
+          </Text>
+          <Text
+            aria-live="polite"
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={layout.maxBarFontScale}
+          >
+            {formatHint(vertexCount)}
+          </Text>
+        </View>
+        <IconButton
+          icon={Undo2}
+          label="Undo corner"
+          variant="filled"
+          disabled={!canUndoStep}
+          onPress={undoStep}
+        />
+      </View>
+      <View style={styles.row}>
+        <Button
+          label="Cancel"
+          variant="secondary"
+          onPress={cancelDrawing}
+          style={!isWide && styles.flexible}
+        />
+        <Button
+          label="Done"
+          icon={Check}
+          disabled={vertexCount < MIN_VERTEX_COUNT}
+          onPress={finishDrawing}
+          style={!isWide && styles.flexible}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  sheet: {
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.sheet,
+  },
+  floatingPanel: {
+    ...contentColumn,
+    width: '96%',
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginBottom: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  flexible: { flex: 1 },
+}));

@@ -1,0 +1,41 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { BoardEditor } from '@/components/editor/BoardEditor';
+import { EditorHeader } from '@/components/editor/EditorHeader';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { useBoardSession } from '@/hooks/useBoardSession';
+import type { ScreenProps } from '@/navigation/types';
+import { boardColors } from '@/theme';
+
+export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
+  const { boardName, status, retryLoad } = useBoardSession(route.params.boardId);
+
+  if (status === 'ready') return <BoardEditor boardName={boardName} />;
+
+  if (status === 'loading') {
+    return (
+      <>
+        <EditorHeader title={boardName} subtitle="Opening…" onBack={() => navigation.goBack()} />
+        <ActivityIndicator
+          aria-label="Opening board"
+          size="large"
+          color={boardColors.symbolOutline}
+          style={styles.loading}
+        />
+      </>
+    );
+  }
+
+  return (
+    <ErrorState
+      title="Couldn't open this board"
+      message="Nothing has been changed or removed. Try again in a moment."
+      onRetry={retryLoad}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flex: 1, backgroundColor: boardColors.canvas },
+});
