@@ -1,26 +1,28 @@
 import { useSetAtom } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
 
-import type { ImageFile } from '@/domain/records';
 import { importImageFile } from '@/services/images/importImageFile';
 import { showErrorToast } from '@/services/toasts';
 import type { ImageSource } from '@/services/types';
 import { deleteUnreferencedImagesAtom, retainImageAtom } from '@/store/imageCleanup';
 import { flushSaveQueueAtom } from '@/store/saveQueue';
 
+import { useExclusiveTask } from './useExclusiveTask';
 import { useImageAccess } from './useImageAccess';
 import { useServices } from './useServices';
 
-/** Imports images into app storage. They are retained until the calling component unmounts. */
+/**
+ * Imports images into app storage, and retains them until the calling component unmounts.
+ * `importImage` never rejects. It resolves to `null` after a cancel, a refusal of access, a failure
+ * that it has reported, an unmount, or a call during another import.
+ */
 export function useImageImport() {
   const services = useServices();
   const flushSaveQueue = useSetAtom(flushSaveQueueAtom);
   const retainImage = useSetAtom(retainImageAtom);
   const deleteUnreferencedImages = useSetAtom(deleteUnreferencedImagesAtom);
   const { requestAccess, deniedSource, dismissDenial } = useImageAccess();
-  const [phase, setPhase] = useState<'idle' | 'picking' | 'processing'>('idle');
-  // Unlike `phase`, this is current for the second tap of a double tap, before React renders.
-  const isRunningRef = useRef(false);
+  const [isProcessing, setIsProcessing] = useState(false);
   /** One callback for each retained file. `null` while the component is not mounted. */
   const releaseCallbacksRef = useRef<(() => void)[] | null>(null);
 
@@ -41,7 +43,7 @@ export function useImageImport() {
     if (!isMounted()) return null;
 
     const image = await importImageFile(services, source, {
-      onPick: () => setPhase('processing'),
+      onPick: () => setIsProcessing(true),
       onBeforeStore: (imagePath) => releaseCallbacksRef.current?.push(retainImage(imagePath)),
     });
     if (isMounted()) return image;
@@ -49,27 +51,19 @@ export function useImageImport() {
     return null;
   }
 
-  /**
-   * Never rejects. Resolves to `null` after a cancel, a refusal of access, a failure that has been
-   * reported, an unmount, or a call during another import.
-   */
-  async function importImage(source: ImageSource): Promise<ImageFile | null> {
-    if (isRunningRef.current) return null;
-    isRunningRef.current = true;
-    setPhase('picking');
+  const { runTask, isRunning } = useExclusiveTask(async (source: ImageSource) => {
     const image = await runImport(source).catch((error: unknown) => {
       showErrorToast(error, "Couldn't add the image. Try again.");
       return null;
     });
-    isRunningRef.current = false;
-    setPhase('idle');
+    setIsProcessing(false);
     return image;
-  }
+  });
 
   return {
-    importImage,
-    isImporting: phase !== 'idle',
-    isProcessing: phase === 'processing',
+    importImage: runTask,
+    isImporting: isRunning,
+    isProcessing,
     deniedSource,
     dismissDenial,
   };

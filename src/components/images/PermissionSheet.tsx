@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
-import { showErrorToast } from '@/services/toasts';
+import { reportFailure } from '@/services/toasts';
 import type { ImageSource } from '@/services/types';
 import { spacing } from '@/theme';
 
@@ -33,11 +33,11 @@ export function PermissionSheet({ source, purpose, onClose }: PermissionSheetPro
   const { permissions } = useServices();
   const { icon, title, name } = SOURCES[source ?? 'library'];
 
-  function openSettings() {
-    permissions.openSystemSettings().catch((error: unknown) => {
-      showErrorToast(error, "Couldn't open Settings. Open it from your home screen.");
-    });
-  }
+  const openSettings = () =>
+    reportFailure(
+      permissions.openSystemSettings(),
+      "Couldn't open Settings. Open it from your home screen.",
+    );
 
   return (
     <Sheet isVisible={source !== null} onClose={onClose}>
