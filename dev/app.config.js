@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { cloneDeepWith } = require('es-toolkit');
 
 const { expo } = require('../app.json');
@@ -10,5 +12,6 @@ function rebaseAssetPath(value) {
 module.exports = {
   ...cloneDeepWith(expo, rebaseAssetPath),
   platforms: [...expo.platforms, 'web'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  // A relative favicon path would be resolved from the working directory instead.
+  web: { output: 'single', favicon: path.resolve(__dirname, '../assets/favicon.png') },
 };
