@@ -2,10 +2,8 @@ import { isEqual } from 'es-toolkit';
 
 import { getElementName } from '../elementNames';
 import { UserFacingError } from '../errors';
-import { clampSide, convertBoardToRelative, createRectAround, getCenter } from '../geometry/frame';
-import { clampValue } from '../geometry/point';
 import { createHistoryEntry } from '../history';
-import type { RoomElement, RoomShape } from '../records';
+import type { RoomElement } from '../records';
 import {
   convertElementToDraft,
   findRoom,
@@ -13,24 +11,17 @@ import {
   SHAPE_POINTS,
   type RoomDraft,
 } from '../roomDraft';
-import { getRotatedBounds } from '../roomGeometry';
+import { calculateRoomGeometry } from '../roomGeometry';
 import { addElement, createElementBase } from './addElement';
 import type { BoardAction } from './types';
 
-/** Returns the frame and relative points that put each vertex where `draft` has it. */
-function convertDraftToRoom({ name, fillColor, vertices, rotation, ...draft }: RoomDraft) {
-  const errorMessage = findVerticesError(vertices, rotation);
+function convertDraftToRoom(draft: RoomDraft) {
+  const errorMessage = findVerticesError(draft.vertices, draft.rotation);
   if (errorMessage !== null) throw new UserFacingError(errorMessage);
 
-  const bounds = getRotatedBounds(vertices, rotation);
-  const size = { width: clampSide(bounds.width), height: clampSide(bounds.height) };
-  const frame = { ...createRectAround(getCenter(bounds), size), rotation };
-  const points = vertices
-    .map((vertex) => convertBoardToRelative(vertex, frame))
-    // Rounding error can leave a vertex just outside its own bounds.
-    .map(({ x, y }) => ({ x: clampValue(x, 0, 1), y: clampValue(y, 0, 1) }));
-  const shape: RoomShape = isEqual(points, SHAPE_POINTS[draft.shape]) ? draft.shape : 'polygon';
-  return { frame, room: { name, fillColor, shape, points } };
+  const { frame, points } = calculateRoomGeometry(draft.vertices, draft.rotation);
+  const shape = isEqual(points, SHAPE_POINTS[draft.shape]) ? draft.shape : 'polygon';
+  return { frame, room: { name: draft.name, fillColor: draft.fillColor, shape, points } };
 }
 
 function updateRoom(element: RoomElement, draft: RoomDraft): RoomElement {
