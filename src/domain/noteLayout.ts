@@ -6,7 +6,7 @@ type NoteKind = NoteElement['kind'];
 
 // In board units. A board is usually seen at a zoom of 0.35 to 0.5, where these are legible.
 const DEFAULT_STICKY_NOTE_SIZE = { width: 260, height: 180 };
-const MAX_AUTOMATIC_TEXT_WIDTH = 640;
+export const MAX_AUTOMATIC_TEXT_WIDTH = 640;
 
 export const DEFAULT_NOTES: Record<NoteKind, Note> = {
   note: { text: '', color: NOTE_COLORS[0].hex, fontSize: 26 },
@@ -16,11 +16,14 @@ export const DEFAULT_NOTES: Record<NoteKind, Note> = {
 /** Glyph widths do not scale exactly, so a line that just fits could wrap at another zoom. */
 const TEXT_WIDTH_MARGIN_FACTOR = 1.04;
 
-export interface UnwrappedWidths {
-  /** The width of the longest line of the text being edited. */
-  readonly edited: number;
-  /** The same for the text that the element had before. */
-  readonly original: number;
+/** Sizes of laid-out text in board units, padding included. */
+export interface NoteMeasurements {
+  /** The width of the longest line, without wrapping. */
+  readonly textWidth: number;
+  /** The same for the text that the element had before the edit. */
+  readonly originalTextWidth: number;
+  /** The height of the text, wrapped at the result of `calculateNoteWidth`. */
+  readonly contentHeight: number;
 }
 
 /**
@@ -30,20 +33,20 @@ export interface UnwrappedWidths {
 export function calculateNoteWidth(
   kind: NoteKind,
   element: NoteElement | undefined,
-  { edited, original }: UnwrappedWidths,
+  { textWidth, originalTextWidth }: NoteMeasurements,
 ): number {
   if (kind === 'note') return (element ?? DEFAULT_STICKY_NOTE_SIZE).width;
-  if (element && (element.locked || original > element.width || edited <= original)) {
-    return element.width;
-  }
-  const textWidth = Math.min(
-    Math.ceil(edited * TEXT_WIDTH_MARGIN_FACTOR),
-    MAX_AUTOMATIC_TEXT_WIDTH,
-  );
-  return clampSide(Math.max(textWidth, element?.width ?? 0));
+
+  const paddedWidth = Math.ceil(textWidth * TEXT_WIDTH_MARGIN_FACTOR);
+  const fittedWidth = clampSide(Math.min(paddedWidth, MAX_AUTOMATIC_TEXT_WIDTH));
+  if (!element) return fittedWidth;
+
+  const wasWrapped = originalTextWidth > element.width;
+  const canWiden = !element.locked && !wasWrapped && textWidth > originalTextWidth;
+  return canWiden ? Math.max(element.width, fittedWidth) : element.width;
 }
 
-/** Returns the height that a note has once saved, given `contentHeight` at its saved width. */
+/** Returns the height that a note has once saved. It never shrinks. */
 export function calculateNoteHeight(
   kind: NoteKind,
   element: NoteElement | undefined,

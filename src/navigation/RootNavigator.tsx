@@ -6,7 +6,9 @@ import { CartScreen } from '@/screens/CartScreen';
 import { CurrencyScreen } from '@/screens/CurrencyScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { LabelsScreen } from '@/screens/LabelsScreen';
+import { NoteEditorScreen } from '@/screens/NoteEditorScreen';
 import { ProductFormScreen } from '@/screens/ProductFormScreen';
+import { RoomEditorScreen } from '@/screens/RoomEditorScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { useTheme } from '@/theme';
 
@@ -41,6 +43,8 @@ export function RootNavigator() {
         <Stack.Screen name="Labels" component={LabelsScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+          <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+          <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -20,7 +20,9 @@ describe('calculateNoteWidth', () => {
     ${'keeps the width of a memo that has space'} | ${'text'} | ${textMemo}   | ${50}    | ${100}  | ${200}
     ${'keeps the width of a locked memo'}         | ${'text'} | ${lockedMemo} | ${190}   | ${300}  | ${200}
   `('$description', ({ kind, element, original, edited, expected }) => {
-    expect(calculateNoteWidth(kind, element, { original, edited })).toBe(expected);
+    const measurements = { originalTextWidth: original, textWidth: edited, contentHeight: 0 };
+
+    expect(calculateNoteWidth(kind, element, measurements)).toBe(expected);
   });
 });
 
