@@ -30,6 +30,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   // A shadow thickens the border without moving the text.
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  focused: { borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 }));

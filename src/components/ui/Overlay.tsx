@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -29,10 +29,23 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps) {
   const [renderContent, setRenderContent] = useState<RenderContent | null>(null);
   if (isVisible && renderContent !== children) setRenderContent(() => children);
 
+  // Reopening during that transition must not reuse the old content's state.
+  const [openCount, setOpenCount] = useState(0);
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    if (isVisible) setOpenCount(openCount + 1);
+  }
+
   if (!renderContent) return null;
 
   return (
-    <OverlayLayer isVisible={isVisible} onClose={onClose} onExit={() => setRenderContent(null)}>
+    <OverlayLayer
+      key={openCount}
+      isVisible={isVisible}
+      onClose={onClose}
+      onExit={() => setRenderContent(null)}
+    >
       {renderContent}
     </OverlayLayer>
   );
@@ -45,6 +58,8 @@ interface OverlayLayerProps extends OverlayProps {
 
 function OverlayLayer({ isVisible, onClose, onExit, children }: OverlayLayerProps) {
   const styles = useStyles();
+  // The portal host does not key its children, so closing one layer would remount the next.
+  const layerKey = useId();
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const handleExit = useEffectEvent(onExit);
@@ -70,6 +85,7 @@ function OverlayLayer({ isVisible, onClose, onExit, children }: OverlayLayerProp
   return (
     <Portal>
       <View
+        key={layerKey}
         aria-hidden={!isVisible}
         collapsable={false}
         onAccessibilityEscape={onClose}

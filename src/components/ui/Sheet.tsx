@@ -52,6 +52,7 @@ function SheetPanel({ title, progress, onClose, children }: SheetPanelProps) {
   const isScrollable = Math.round(contentHeight - viewportHeight) > 0;
 
   const dismissGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .enabled(!isScrollable)
     .activeOffsetY(spacing.md)
     .onUpdate(({ translationY }) => {

@@ -2,15 +2,21 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
-import { createThemedStyles, layout, radius, spacing, typography } from '@/theme';
+import { createThemedStyles, layout, motion, radius, spacing, typography } from '@/theme';
 
 import { Icon } from './Icon';
 
 /** Clears a screen's header and the editor's Undo and Redo buttons below it. */
 const TOP_OFFSET = layout.headerHeight + layout.minTouchTarget + spacing.xxl;
+
+const ANIMATION = {
+  enter: FadeInDown.duration(motion.standardMs),
+  exit: FadeOut.duration(motion.fastMs),
+};
 
 export function ToastHost() {
   const styles = useStyles();
@@ -22,6 +28,7 @@ export function ToastHost() {
       offset={insets.top + TOP_OFFSET}
       // On iOS the full-window overlay would confine VoiceOver to the toast.
       fullWindowOverlay={false}
+      animation={ANIMATION}
       ToastWrapper={ToastWrapper}
       icons={{
         info: <Icon icon={Info} size={18} color="background" />,
