@@ -6,6 +6,7 @@ import { formatRelativeTime } from '@/domain/relativeTime';
 import { triggerImpactHaptic } from '@/services/haptics';
 import { boardColors, radius, spacing } from '@/theme';
 
+import { BoardThumbnail } from './BoardThumbnail';
 import { Card, CARD_BORDER_WIDTH } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { SpringPressable } from '../ui/SpringPressable';
@@ -26,11 +27,14 @@ export function BoardCard({
   now,
   width,
   thumbnailHeight,
+  isOnScreen,
   onOpen,
   onOpenMenu,
 }: BoardCardProps) {
   const editedText = `Edited ${formatRelativeTime(board.updatedAt, now)}`;
   const thumbnailSize = { width: width - 2 * CARD_BORDER_WIDTH, height: thumbnailHeight };
+  // Without a stored image the thumbnail loads and draws the whole board.
+  const showsThumbnail = isOnScreen || board.thumbnailPath !== null;
 
   function handleLongPress() {
     triggerImpactHaptic();
@@ -46,7 +50,9 @@ export function BoardCard({
         onLongPress={handleLongPress}
       >
         <Card>
-          <View aria-hidden style={[styles.thumbnail, thumbnailSize]}></View>
+          <View aria-hidden style={[styles.thumbnail, thumbnailSize]}>
+            {showsThumbnail && <BoardThumbnail board={board} size={thumbnailSize} />}
+          </View>
           <View style={styles.details}>
             <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {board.name}
