@@ -1,14 +1,34 @@
 import { FlashList } from '@shopify/flash-list';
-import { partition } from 'es-toolkit';
-import { View } from 'react-native';
+import { difference, uniq } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { searchCurrencies } from '@/domain/money/currencies';
+import {
+  getCurrency,
+  resolveDefaultCurrency,
+  searchCurrencies,
+  type Currency,
+} from '@/domain/money/currencies';
+import { useServices } from '@/hooks/useServices';
 import { contentColumn, spacing } from '@/theme';
 
 import { CurrencyRow } from './CurrencyRow';
 import { SearchIllustration } from '../illustrations/SearchIllustration';
 import { EmptyState } from '../ui/EmptyState';
+import { Text } from '../ui/Text';
+
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'JPY'];
+
+/** A string is a section title. */
+type ListItem = Currency | string;
+
+function createListItems(query: string, suggestedCodes: readonly string[]): ListItem[] {
+  const matches = searchCurrencies(query);
+  if (query.trim() !== '') return matches;
+
+  const suggestions = uniq(suggestedCodes).map(getCurrency);
+  return ['Suggested', ...suggestions, 'Other currencies', ...difference(matches, suggestions)];
+}
 
 interface CurrencyListProps {
   query: string;
@@ -16,12 +36,12 @@ interface CurrencyListProps {
   onSelect: (code: string) => void;
 }
 
-/** The currencies that match `query`, with the selected one first. */
 export function CurrencyList({ query, selectedCode, onSelect }: CurrencyListProps) {
   const insets = useSafeAreaInsets();
-  const currencies = partition(searchCurrencies(query), ({ code }) => code === selectedCode).flat();
+  const localCode = resolveDefaultCurrency(useServices().locale.currencyCode);
+  const items = createListItems(query, [selectedCode, localCode, ...COMMON_CODES]);
 
-  if (currencies.length === 0) {
+  if (items.length === 0) {
     return (
       <EmptyState
         illustration={<SearchIllustration width={180} />}
@@ -35,20 +55,35 @@ export function CurrencyList({ query, selectedCode, onSelect }: CurrencyListProp
     <FlashList
       // Each query starts at the top of its results.
       key={query}
-      data={currencies}
-      keyExtractor={({ code }) => code}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.code)}
+      getItemType={(item) => typeof item}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-      renderItem={({ item: currency }) => (
+      renderItem={({ item }) => (
         <View style={contentColumn}>
-          <CurrencyRow
-            currency={currency}
-            isSelected={currency.code === selectedCode}
-            onSelect={onSelect}
-          />
+          {typeof item === 'string' ? (
+            <Text role="heading" variant="heading" style={styles.sectionTitle}>
+              {item}
+            </Text>
+          ) : (
+            <CurrencyRow
+              currency={item}
+              isSelected={item.code === selectedCode}
+              onSelect={onSelect}
+            />
+          )}
         </View>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  sectionTitle: {
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+  },
+});
