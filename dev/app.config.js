@@ -11,6 +11,8 @@ function rebaseAssetPath(value) {
 
 module.exports = {
   ...cloneDeepWith(expo, rebaseAssetPath),
+  // Expo Go requests the icon by a URL that cannot point outside the project root.
+  icon: undefined,
   platforms: [...expo.platforms, 'web'],
   // A relative favicon path would be resolved from the working directory instead.
   web: { output: 'single', favicon: path.resolve(__dirname, '../assets/favicon.png') },
