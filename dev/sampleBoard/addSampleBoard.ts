@@ -1,22 +1,28 @@
 import { Dimensions } from 'react-native';
 
-import { getBounds, getCorners } from '@/domain/geometry/frame';
-import { calculateFitZoom, centerViewport } from '@/domain/geometry/viewport';
-import type { BoardDocument } from '@/domain/records';
+import { calculateFitViewport } from '@/domain/canvas/fitViewport';
+import type { Rect } from '@/domain/geometry/types';
+import { createNewBoard } from '@/domain/newBoard';
 import type { Repository } from '@/services/database/types';
 import { createImagePath } from '@/services/images/imagePaths';
 import type { FileStore } from '@/services/types';
+import { layout } from '@/theme';
 
 import floorPlan from './floorPlan.png';
 import { createSampleDocument } from './sampleDocument';
 
 const SAMPLE_BOARD_ID = 'sample-board';
 
-function calculateInitialViewport(document: BoardDocument) {
+/** Approximate, in points. The editor measures these only after the board has been stored. */
+const HEADER_HEIGHT = 60;
+const TOOLBAR_THICKNESS = 100;
+
+function estimateVisibleArea(): Rect {
   const { width, height } = Dimensions.get('window');
-  const area = { x: 0, y: 0, width, height: height - 160 };
-  const content = getBounds([...document.elements.values()].flatMap(getCorners));
-  return centerViewport(content, area, calculateFitZoom(content, area, 8));
+  const canvas = { x: 0, y: 0, width, height: height - HEADER_HEIGHT };
+  return width >= layout.minWideWindowWidth
+    ? { ...canvas, width: canvas.width - TOOLBAR_THICKNESS }
+    : { ...canvas, height: canvas.height - TOOLBAR_THICKNESS };
 }
 
 /** Does nothing if the sample board exists, so a reload keeps the edits made to it. */
@@ -29,13 +35,7 @@ export async function addSampleBoard(repository: Repository, fileStore: FileStor
 
   const image = { imagePath, naturalWidth: floorPlan.width, naturalHeight: floorPlan.height };
   const document = createSampleDocument(image, now);
-  const board = {
-    id: SAMPLE_BOARD_ID,
-    name: 'Garden flat',
-    createdAt: now,
-    updatedAt: now,
-    thumbnailPath: null,
-    viewport: calculateInitialViewport(document),
-  };
-  await repository.createBoard(board, document);
+  const board = createNewBoard(SAMPLE_BOARD_ID, 'Garden flat', now);
+  const viewport = calculateFitViewport([...document.elements.values()], estimateVisibleArea());
+  await repository.createBoard({ ...board, viewport }, document);
 }

@@ -3,13 +3,14 @@ import type { Size } from '@/domain/geometry/types';
 import type { Product } from '@/domain/records';
 import type { SymbolId } from '@/domain/symbols';
 
-const [TERRACOTTA, BLUE, GREEN, MUSTARD, PLUM] = LABEL_COLORS;
+const [TERRACOTTA, BLUE, GREEN, MUSTARD, PLUM, ROSE] = LABEL_COLORS;
 
 export const SAMPLE_LABELS = [
   { name: 'Living', color: TERRACOTTA.hex },
   { name: 'Kitchen', color: MUSTARD.hex },
   { name: 'Bedroom', color: BLUE.hex },
   { name: 'Study', color: GREEN.hex },
+  { name: 'Finishing touches', color: ROSE.hex },
   { name: 'Must buy', color: PLUM.hex },
 ] as const;
 
@@ -35,7 +36,7 @@ export const SAMPLE_ITEMS: readonly SampleItem[] = [
     symbolId: 'rug',
     brand: 'Tessel Loom',
     priceMinor: 42_000,
-    labelNames: ['Living'],
+    labelNames: ['Finishing touches'],
     placements: [[205, 157, 0]],
     size: { width: 290, height: 230 },
   },
@@ -77,36 +78,15 @@ export const SAMPLE_ITEMS: readonly SampleItem[] = [
     symbolId: 'floorLamp',
     brand: 'Ombrelle',
     priceMinor: 12_900,
-    labelNames: ['Living'],
+    labelNames: ['Finishing touches'],
     placements: [[28, 28, 0]],
   },
   {
     name: 'Fig tree',
     symbolId: 'plant',
-    labelNames: [],
-    placements: [[42, 312, 0]],
-    size: { width: 68, height: 68 },
-  },
-  {
-    name: 'Spindle chair',
-    symbolId: 'chair',
-    brand: 'Hale & Birch',
-    priceMinor: 9_500,
-    labelNames: ['Living'],
-    placements: [
-      [155, 418, 0],
-      [225, 418, 0],
-      [155, 542, 180],
-      [225, 542, 180],
-    ],
-  },
-  {
-    name: 'Oak table',
-    symbolId: 'diningTable',
-    brand: 'Hale & Birch',
-    priceMinor: 64_000,
-    labelNames: ['Living'],
-    placements: [[190, 480, 0]],
+    labelNames: ['Finishing touches'],
+    placements: [[36, 305, 0]],
+    size: { width: 60, height: 60 },
   },
   {
     name: 'Fridge',
@@ -122,7 +102,7 @@ export const SAMPLE_ITEMS: readonly SampleItem[] = [
     brand: 'Polara',
     priceMinor: 79_900,
     labelNames: ['Kitchen'],
-    placements: [[31, 770, 270]],
+    placements: [[31, 790, 270]],
   },
   {
     name: 'Dishwasher',
@@ -130,7 +110,36 @@ export const SAMPLE_ITEMS: readonly SampleItem[] = [
     brand: 'Polara',
     priceMinor: 49_900,
     labelNames: ['Kitchen'],
-    placements: [[275, 909, 180]],
+    placements: [[261, 909, 180]],
+  },
+  {
+    name: 'Sink unit',
+    symbolId: 'sinkUnit',
+    brand: 'Aquilo Works',
+    priceMinor: 46_000,
+    labelNames: ['Kitchen'],
+    placements: [[170, 909, 180]],
+  },
+  {
+    name: 'Spindle chair',
+    symbolId: 'chair',
+    brand: 'Hale & Birch',
+    priceMinor: 9_500,
+    labelNames: ['Kitchen'],
+    placements: [
+      [155, 418, 0],
+      [225, 418, 0],
+      [155, 542, 180],
+      [225, 542, 180],
+    ],
+  },
+  {
+    name: 'Oak table',
+    symbolId: 'diningTable',
+    brand: 'Hale & Birch',
+    priceMinor: 64_000,
+    labelNames: ['Kitchen'],
+    placements: [[190, 480, 0]],
   },
   {
     name: 'Queen bed',
@@ -150,6 +159,14 @@ export const SAMPLE_ITEMS: readonly SampleItem[] = [
       [490, 23, 0],
       [710, 23, 0],
     ],
+  },
+  {
+    name: 'Chest of drawers',
+    symbolId: 'chestOfDrawers',
+    brand: 'Hale & Birch',
+    priceMinor: 43_000,
+    labelNames: ['Bedroom'],
+    placements: [[458, 305, 270]],
   },
   {
     name: 'Wardrobe',

@@ -25,12 +25,12 @@ export const SAMPLE_NOTES = [
   },
   {
     kind: 'note',
-    frame: { x: 570, y: -185, width: 250, height: 125, rotation: 4 },
+    frame: { x: 90, y: 985, width: 260, height: 130, rotation: 3 },
     note: { text: 'Sage or oatmeal for the curtains?', color: GREEN.hex, fontSize: 28 },
   },
   {
     kind: 'note',
-    frame: { x: 300, y: 980, width: 290, height: 155, rotation: 356 },
+    frame: { x: 470, y: 978, width: 290, height: 155, rotation: 356 },
     note: {
       text: 'Front door is 80 cm. Do the sofa legs come off?',
       color: YELLOW.hex,

@@ -13,14 +13,14 @@ interface FurnitureSymbolProps {
   /** In points. `width` and `height` must be integers, because `Svg` truncates them. */
   width: number;
   height: number;
-  /** Points per board unit. With it, a resized symbol keeps the line weight of the others. */
-  scale?: number;
+  /** Points per board unit. Sets the line weight, which resizing the symbol does not change. */
+  scale: number;
 }
 
 export function FurnitureSymbol({ symbolId, width, height, scale }: FurnitureSymbolProps) {
   const symbol = SYMBOLS[symbolId];
   const drawingScale = Math.sqrt((width * height) / (symbol.width * symbol.height));
-  const strokeWidth = (OUTLINE_WIDTH * (scale ?? drawingScale)) / drawingScale;
+  const strokeWidth = (OUTLINE_WIDTH * scale) / drawingScale;
   // Half of the outline lies outside the drawing's bounds.
   const origin = -strokeWidth / 2;
 
