@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { rotatePoint } from '@/domain/geometry/point';
 
+/** Returns SVG path data, like every `trace` function. */
 export function traceRect(
   x: number,
   y: number,
@@ -99,15 +100,16 @@ export function traceChevrons(pattern: RadialPattern): string {
     .join(' ');
 }
 
-export function traceLeaves(pattern: RadialPattern): string {
-  const { innerRadius = 0, outerRadius } = pattern;
+/** Traces leaves that meet at the centre. */
+export function traceLeaves(pattern: Omit<RadialPattern, 'innerRadius'>): string {
+  const { outerRadius } = pattern;
   const controlX = outerRadius * 0.42;
   const controlY = -outerRadius * 0.68;
   return createRadialFormatters(pattern)
     .flatMap((formatPoint) => [
-      `M${formatPoint(0, -innerRadius)}`,
+      `M${formatPoint(0, 0)}`,
       `Q${formatPoint(-controlX, controlY)} ${formatPoint(0, -outerRadius)}`,
-      `Q${formatPoint(controlX, controlY)} ${formatPoint(0, -innerRadius)} Z`,
+      `Q${formatPoint(controlX, controlY)} ${formatPoint(0, 0)} Z`,
     ])
     .join(' ');
 }

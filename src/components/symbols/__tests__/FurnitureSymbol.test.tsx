@@ -14,13 +14,13 @@ function getSvgProps() {
 
 describe('FurnitureSymbol', () => {
   it.each(SYMBOL_IDS)('renders %s within the path count limit', (symbolId) => {
-    render(<FurnitureSymbol symbolId={symbolId} width={100} height={100} />);
+    render(<FurnitureSymbol symbolId={symbolId} width={100} height={100} scale={1} />);
 
     expect(screen.UNSAFE_getAllByType(Path).length).toBeLessThanOrEqual(MAX_PATH_COUNT);
   });
 
   it('stretches the drawing to the requested size', () => {
-    render(<FurnitureSymbol symbolId="sofa" width={30} height={300} />);
+    render(<FurnitureSymbol symbolId="sofa" width={30} height={300} scale={1} />);
 
     expect(getSvgProps()).toMatchObject({ width: 30, height: 300, preserveAspectRatio: 'none' });
   });

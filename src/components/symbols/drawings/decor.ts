@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { drawColoredLines, drawShapes, fillAreas, type Drawing } from '../layers';
 import { PALETTE } from '../palette';
-import { traceCircle, traceLeaves, traceRays, traceRect } from '../paths';
+import { traceLeaves, traceRays, traceRect } from '../paths';
 import { drawLamp } from './parts';
 
 /** Traces a diamond of `radius` in each cell of the rug's 5 × 3 pattern. */

@@ -1,4 +1,4 @@
-import { drawColoredLines, drawShapes, fillAreas, type Drawing } from '../layers';
+import { drawColoredLines, drawShapes, type Drawing } from '../layers';
 import { PALETTE } from '../palette';
 import { traceCushion, traceRect } from '../paths';
 import { drawBook, drawMug, drawPottedPlant } from './parts';
