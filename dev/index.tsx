@@ -4,10 +4,15 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { deviceServices } from '@/services/deviceServices';
 
+import { applyBenchmarkSwitches } from './benchmark/applyBenchmarkSwitches';
 import { createBrowserServices } from './browserServices';
 import { parseSwitches } from './switches';
 
-const services =
-  Platform.OS === 'web' ? createBrowserServices(parseSwitches(location.search)) : deviceServices;
+function createBrowserProps() {
+  const switches = parseSwitches(location.search);
+  return applyBenchmarkSwitches(createBrowserServices(switches), switches);
+}
 
-registerRootComponent(() => <App services={services} />);
+const appProps = Platform.OS === 'web' ? createBrowserProps() : { services: deviceServices };
+
+registerRootComponent(() => <App {...appProps} />);

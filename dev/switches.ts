@@ -19,6 +19,10 @@ export function parseSwitches(queryString: string) {
   return {
     /** A furnished home is added to the boards, unless it is already there. */
     hasSampleBoard: parseFlag('sampleBoard'),
+    /** A benchmark board with this many elements over its plan is added once, and opened. */
+    elementCount: parseCount('elementCount'),
+    /** This many benchmark boards are added once, and the Boards list opens instead. */
+    boardCount: parseCount('boardCount'),
     /** Library and camera access are refused until the user opens Settings. */
     isPermissionDenied: parameters.get('permission') === 'denied',
     /** Image files stored before this launch cannot be found. */

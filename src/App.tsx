@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -17,7 +18,13 @@ import { fontAssets, ThemeProvider } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ services }: { services: Services }) {
+interface AppProps {
+  services: Services;
+  /** The screens that are open at launch. The default is the Boards list. */
+  initialNavigationState?: InitialState;
+}
+
+export function App({ services, initialNavigationState }: AppProps) {
   const [store] = useState(() => createAppStore(services));
 
   return (
@@ -27,7 +34,7 @@ export function App({ services }: { services: Services }) {
           <StoreProvider store={store}>
             <ThemeProvider>
               <StatusBar style="auto" />
-              <AppContent />
+              <AppContent initialNavigationState={initialNavigationState} />
             </ThemeProvider>
           </StoreProvider>
         </KeyboardProvider>
@@ -36,7 +43,7 @@ export function App({ services }: { services: Services }) {
   );
 }
 
-function AppContent() {
+function AppContent({ initialNavigationState }: Pick<AppProps, 'initialNavigationState'>) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const startupState = useAtomValue(startupStateAtom);
   const startApp = useSetAtom(startAppAtom);
@@ -57,5 +64,5 @@ function AppContent() {
   if (startupState.status === 'failed') {
     return <StartupErrorScreen message={startupState.message} onRetry={startApp} />;
   }
-  return <RootNavigator />;
+  return <RootNavigator initialState={initialNavigationState} />;
 }

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BoardsScreen } from '@/screens/BoardsScreen';
@@ -17,7 +17,7 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export function RootNavigator() {
+export function RootNavigator({ initialState }: { initialState?: InitialState }) {
   const { isDark, colors } = useTheme();
   const navigationTheme = {
     ...DefaultTheme,
@@ -26,7 +26,7 @@ export function RootNavigator() {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <Stack.Navigator
         screenOptions={({ route }) => ({
           headerShown: false,
