@@ -1,5 +1,8 @@
 import type { BoardDocument, BoardElement } from './records';
 
+/** Left between new top or bottom layers, so that inserting a room changes no other element. */
+const Z_GAP = 1024;
+
 /** Returns the elements in drawing order, bottom first. */
 export function sortElementsByZ(document: BoardDocument): BoardElement[] {
   return [...document.elements.values()].sort((first, second) => first.z - second.z);
@@ -42,8 +45,8 @@ export function insertLayer(
   const upperLayers = layers.slice(index);
   const [below] = lowerLayers;
   const [above] = upperLayers;
-  if (!above) return [{ ...element, z: below ? below.z + 1 : 0 }];
-  if (!below) return [{ ...element, z: above.z - 1 }];
+  if (!above) return [{ ...element, z: below ? below.z + Z_GAP : 0 }];
+  if (!below) return [{ ...element, z: above.z - Z_GAP }];
 
   const raisedLayers = shiftNeighbors(upperLayers, below.z + 1, 1);
   const loweredLayers = shiftNeighbors(lowerLayers, above.z - 1, -1);

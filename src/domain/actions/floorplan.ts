@@ -1,7 +1,7 @@
-import { clampSide, createRectAround, getBounds, getCenter, getCorners } from '../geometry/frame';
+import { createRectAround, getBounds, getCenter, getCorners } from '../geometry/frame';
+import { scaleSize } from '../geometry/transforms';
 import type { Point, Size } from '../geometry/types';
 import { createHistoryEntry } from '../history';
-import { MAX_ELEMENT_SIDE } from '../limits';
 import type { BoardDocument, ImageFile } from '../records';
 import { addElement, createCenteredFrame, createElementBase } from './addElement';
 import type { BoardAction } from './types';
@@ -10,8 +10,8 @@ import type { BoardAction } from './types';
 const DEFAULT_LONGEST_SIDE = 1000;
 const FLOORPLAN_GAP = 100;
 
-function scaleImageSize({ naturalWidth, naturalHeight }: ImageFile, scale: number): Size {
-  return { width: clampSide(naturalWidth * scale), height: clampSide(naturalHeight * scale) };
+function scaleImageSize({ naturalWidth, naturalHeight }: ImageFile, factor: number): Size {
+  return scaleSize({ width: naturalWidth, height: naturalHeight }, factor);
 }
 
 /** A new plan is the lowest layer, so it goes beside any existing plans, which would hide it. */
@@ -35,14 +35,12 @@ export function addFloorplan(image: ImageFile, visibleCenter: Point): BoardActio
   };
 }
 
-/** Keeps the centre and the width, unless the new height would then exceed the maximum side. */
+/** Keeps the centre and the width, unless the new height would then be outside the limits. */
 export function replaceFloorplanImage(elementId: string, image: ImageFile): BoardAction {
   return (context) => {
     const element = context.document.elements.get(elementId);
     if (element?.kind !== 'floorplan' || element.locked) return null;
-    const aspectRatio = image.naturalWidth / image.naturalHeight;
-    const width = clampSide(Math.min(element.width, MAX_ELEMENT_SIDE * aspectRatio));
-    const size = { width, height: clampSide(width / aspectRatio) };
+    const size = scaleImageSize(image, element.width / image.naturalWidth);
     const replacement = { ...element, ...createRectAround(getCenter(element), size), image };
     return createHistoryEntry(context, 'Replace floor plan', { elements: [replacement] });
   };
