@@ -29,8 +29,7 @@ type ProductMap = ReadonlyMap<string, Product>;
 
 function selectProducts({ elements }: BoardDocument): ProductMap {
   const items = [...elements.values()].filter((element) => element.kind === 'item');
-  items.sort((first, second) => first.createdAt - second.createdAt);
-  return new Map(items.map(({ id, product }) => [id, product]));
+  return new Map(sortBy(items, ['createdAt', 'id']).map(({ id, product }) => [id, product]));
 }
 
 function areProductsIdentical(first: ProductMap, second: ProductMap): boolean {

@@ -1,8 +1,9 @@
+import { formatItemCount } from '@/domain/cart';
 import { useCartSummary } from '@/hooks/useCartSummary';
 
 /** The running total, as the content of a `Text`. */
 export function BoardSummary() {
   const { itemCount, formattedTotal } = useCartSummary();
   if (itemCount === 0) return 'No items yet';
-  return `${itemCount} ${itemCount === 1 ? 'item' : 'items'} · ${formattedTotal}`;
+  return `${formatItemCount(itemCount)} · ${formattedTotal}`;
 }

@@ -1,0 +1,78 @@
+import {
+  dragOnCanvas,
+  layOutCanvas,
+  liftFingers,
+  moveFingers,
+  pressFingers,
+} from '@test/canvasTouches';
+import { createDocument, createItemElement } from '@test/records';
+import { renderComponent } from '@test/render';
+import { screen } from '@testing-library/react-native';
+import { range, uniq } from 'es-toolkit';
+import { Profiler } from 'react';
+
+import { BoardEditor } from '../../editor/BoardEditor';
+import { ElementContent } from '../elements/ElementContent';
+
+jest.mock('../elements/ElementContent', () => ({ ElementContent: jest.fn(() => null) }));
+
+const createPoint = (x) => ({ x, y: 50 });
+
+async function renderBoard() {
+  const items = range(30).map((index) => createItemElement({ y: index * 110 }));
+  const onCommit = jest.fn();
+  await renderComponent(
+    <Profiler id="editor" onRender={onCommit}>
+      <BoardEditor boardName="New house" />
+    </Profiler>,
+    { document: createDocument(items) },
+  );
+  await layOutCanvas();
+  return { items, onCommit };
+}
+
+it.each([
+  ['drag', (offset) => [createPoint(100 + offset)]],
+  ['pan', (offset) => [createPoint(300 + offset)]],
+  ['pinch', (offset) => [createPoint(100), createPoint(200 + offset)]],
+])('makes no React commit while a %s is active', async (_, getTouches) => {
+  const { onCommit } = await renderBoard();
+  await pressFingers(...getTouches(0));
+  await moveFingers(...getTouches(10));
+  onCommit.mockClear();
+
+  for (const offset of range(20, 80, 5)) await moveFingers(...getTouches(offset));
+  const activeCommitCount = onCommit.mock.calls.length;
+  await liftFingers();
+
+  expect(activeCommitCount).toBe(0);
+  expect(onCommit).toHaveBeenCalled();
+});
+
+it('renders the content of only the moved element', async () => {
+  const { items } = await renderBoard();
+  ElementContent.mockClear();
+
+  await dragOnCanvas(createPoint(100), createPoint(160));
+
+  expect(uniq(ElementContent.mock.calls.map(([props]) => props.element.id))).toEqual([items[0].id]);
+});
+
+it('gives new props to the view of only the moved element', async () => {
+  await renderBoard();
+  const getProps = () => screen.getAllByTestId('element-item').map(({ props }) => props);
+  const previousProps = getProps();
+
+  await dragOnCanvas(createPoint(100), createPoint(160));
+
+  expect(getProps().filter((props) => !previousProps.includes(props)).length).toBe(1);
+});
+
+it('keeps the moved element mounted', async () => {
+  await renderBoard();
+  const [view] = screen.getAllByTestId('element-item');
+
+  await dragOnCanvas(createPoint(100), createPoint(160));
+
+  expect(view).toBeOnTheScreen();
+});
