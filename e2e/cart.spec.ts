@@ -9,7 +9,9 @@ test.describe('in yen', () => {
     await addProduct(page, SOFA);
   });
 
-  test('a product with two labels counts in both subtotals and once in the total', async ({ page }) => {
+  test('a product with two labels counts in both subtotals and once in the total', async ({
+    page,
+  }) => {
     await addProduct(page, FRIDGE);
 
     await getButton(page, 'Cart').tap();
@@ -61,7 +63,10 @@ test.describe('in euros with a German locale', () => {
     await openApp(page, { localeCurrency: 'EUR' });
     await createBoard(page);
 
-    await addProduct(page, { fields: { Name: 'Sessel', Price: '1.299,50 €', Quantity: '2' }, labels: [] });
+    await addProduct(page, {
+      fields: { Name: 'Sessel', Price: '1.299,50 €', Quantity: '2' },
+      labels: [],
+    });
 
     await getButton(page, 'Cart').tap();
     await expect(getGrandTotal(page)).toHaveText('2.599,00 €');

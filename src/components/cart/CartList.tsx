@@ -43,6 +43,8 @@ export function CartList({ groups }: { groups: readonly CartGroup[] }) {
       keyExtractor={getCellKey}
       getItemType={getCellType}
       renderItem={renderCell}
+      // By default, a group inserted at the top would stay scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

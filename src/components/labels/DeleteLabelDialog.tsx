@@ -14,7 +14,7 @@ interface DeleteLabelDialogProps {
 export function DeleteLabelDialog({ summary, onClose }: DeleteLabelDialogProps) {
   const commitAction = useCommitAction();
   const message = summary?.itemCount
-    ? `It will be removed from ${formatItemCount(summary.itemCount)}. Nothing leaves your board, and the grand total stays the same.`
+    ? `The label is removed from ${formatItemCount(summary.itemCount)}. No item is deleted, and the grand total stays the same.`
     : 'No items use this label.';
 
   function handleConfirm() {

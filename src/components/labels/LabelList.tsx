@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
 import { formatItemCount } from '@/domain/cart';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import type { LabelSummary } from '@/store/cart';
 import { createThemedStyles, spacing } from '@/theme';
 
@@ -21,6 +22,7 @@ interface LabelListProps {
 
 export function LabelList({ summaries, onEdit, onDelete }: LabelListProps) {
   const styles = useStyles();
+  const { formatAmount } = useMoneyFormat();
 
   return (
     <Card>
@@ -43,6 +45,7 @@ export function LabelList({ summaries, onEdit, onDelete }: LabelListProps) {
                 </Text>
                 <Text variant="caption" color="textSecondary">
                   {countText}
+                  {summary.itemCount > 0 && ` · ${formatAmount(summary.subtotalMinor)}`}
                 </Text>
               </View>
               <Icon icon={Pencil} size={20} color="textSecondary" />

@@ -25,6 +25,7 @@ interface LabelsFieldProps {
 export function LabelsField({ control, validateField }: LabelsFieldProps) {
   const labels = useAtomValue(labelsAtom);
   const [isAdding, setIsAdding] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   const { field: selectedNames } = useController({ control, name: 'labelNames' });
   const {
     field: { ref, value: pendingName, onChange: setPendingName },
@@ -46,6 +47,11 @@ export function LabelsField({ control, validateField }: LabelsFieldProps) {
     setIsAdding(false);
   }
 
+  function handleBlur() {
+    setIsFocused(false);
+    if (pendingName === '') setIsAdding(false);
+  }
+
   return (
     <Field label="Labels" error={error?.message} hint={isAtLimit ? LABEL_LIMIT_MESSAGE : undefined}>
       <View style={styles.chips}>
@@ -62,16 +68,22 @@ export function LabelsField({ control, validateField }: LabelsFieldProps) {
           <Chip label="Add label" icon={Plus} onPress={() => setIsAdding(true)} />
         )}
         {isAdding && (
-          <InputFrame isFocused isInvalid={error !== undefined} style={styles.inputFrame}>
+          <InputFrame
+            isFocused={isFocused}
+            isInvalid={error !== undefined}
+            style={styles.inputFrame}
+          >
             <TextInput
               ref={ref}
               aria-label="Label name"
-              placeholder="Label name, such as Kitchen"
+              placeholder="Label name"
               autoFocus
               returnKeyType="done"
               submitBehavior="submit"
               value={pendingName}
               onChangeText={setPendingName}
+              onFocus={() => setIsFocused(true)}
+              onBlur={handleBlur}
               onSubmitEditing={confirmPendingName}
             />
             <Button label="Add" variant="ghost" size="small" onPress={confirmPendingName} />

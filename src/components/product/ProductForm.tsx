@@ -63,6 +63,7 @@ export function ProductForm({ isNew, defaultValues, onSave }: ProductFormProps) 
         control={control}
         name="name"
         label="Name"
+        placeholder="Sofa, fridge, desk lamp…"
         autoFocus={isNew}
         {...getNextKeyProps('brand')}
       />

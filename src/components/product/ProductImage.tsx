@@ -38,12 +38,12 @@ export function ProductImage({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: boardColors.canvas,
+    backgroundColor: isDark ? boardColors.canvas : colors.surfaceMuted,
   },
   photoTile: { borderWidth: 1, borderColor: colors.border, backgroundColor: boardColors.paper },
 }));

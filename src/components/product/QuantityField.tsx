@@ -8,7 +8,7 @@ import { MAX_QUANTITY, MIN_QUANTITY } from '@/domain/limits';
 import type { ProductFormValues } from '@/domain/product/productForm';
 import { readWholeNumber, stepQuantity } from '@/domain/product/quantity';
 import { triggerSelectionHaptic } from '@/services/haptics';
-import { fontFamilies } from '@/theme';
+import { fontFamilies, spacing } from '@/theme';
 
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
@@ -65,5 +65,5 @@ export function QuantityField({ control, containerStyle, ...inputProps }: Quanti
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily: fontFamilies.semiBold, textAlign: 'center' },
+  input: { paddingVertical: spacing.md, fontFamily: fontFamilies.semiBold, textAlign: 'center' },
 });

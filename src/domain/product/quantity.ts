@@ -14,7 +14,7 @@ export function readWholeNumber(text: string): number {
 export function parseQuantity(text: string): number {
   const quantity = readWholeNumber(text);
   if (quantity < MIN_QUANTITY || quantity > MAX_QUANTITY) {
-    throw new UserFacingError(`Enter a whole number from ${MIN_QUANTITY} to ${MAX_QUANTITY}`);
+    throw new UserFacingError(`Enter a whole number, ${MIN_QUANTITY}–${MAX_QUANTITY}`);
   }
   return quantity;
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_LABEL_COUNT } from '@/domain/limits';
 import { labelsAtom } from '@/store/openBoard';
-import { pressButton } from '@test/interactions';
+import { enterText, pressButton } from '@test/interactions';
 import { createDocument, createItemElement, createLabel, createProduct } from '@test/records';
 import { renderComponent } from '@test/render';
 
@@ -35,7 +35,7 @@ describe('LabelsScreen', () => {
     const { getLabels } = await renderLabels();
     await pressButton('Create label');
 
-    fireEvent.changeText(screen.getByLabelText('Label name'), ' Study ');
+    await enterText('Label name', ' Study ');
     await pressButton('Create');
 
     expect(getLabels().map(({ name }) => name)).toEqual(['Living', 'Kitchen', 'Study']);
@@ -45,7 +45,7 @@ describe('LabelsScreen', () => {
     await renderLabels();
     await pressButton('Create label');
 
-    fireEvent.changeText(screen.getByLabelText('Label name'), 'living ');
+    await enterText('Label name', 'living ');
     await pressButton('Create');
 
     expect(screen.getByRole('alert')).toHaveTextContent('You already have a label with this name');
@@ -55,7 +55,7 @@ describe('LabelsScreen', () => {
     const { getLabels } = await renderLabels();
     await pressButton('Edit Living, 1 item');
 
-    fireEvent.changeText(screen.getByLabelText('Label name'), 'Lounge');
+    await enterText('Label name', 'Lounge');
     await pressButton('Save');
 
     expect(getLabels()).toEqual([{ ...living, name: 'Lounge' }, kitchen]);

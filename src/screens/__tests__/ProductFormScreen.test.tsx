@@ -2,18 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { MAX_LABEL_COUNT } from '@/domain/limits';
-import type { BoardDocument } from '@/domain/records';
 import { createFakePermissions } from '@test/fakeServices';
-import { pressButton } from '@test/interactions';
+import { enterText, pressButton } from '@test/interactions';
 import { createDocument, createLabel } from '@test/records';
 import { renderEditor } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 
 async function fillFields(textByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
+    await enterText(label, text);
   }
-  await advanceTime(0);
 }
 
 async function openNewItemForm(...args: Parameters<typeof renderEditor>) {
@@ -24,12 +22,8 @@ async function openNewItemForm(...args: Parameters<typeof renderEditor>) {
 
 async function addLabel(name: string) {
   await pressButton('Add label');
-  await fillFields({ 'Label name': name });
+  await enterText('Label name', name);
   await pressButton('Add');
-}
-
-function listItems({ elements }: BoardDocument) {
-  return [...elements.values()];
 }
 
 function getLastFocusedLabel() {
@@ -38,7 +32,7 @@ function getLastFocusedLabel() {
 
 describe('saving', () => {
   it('stores the parsed fields', async () => {
-    const { loadSavedDocument } = await openNewItemForm();
+    const { loadSavedElements } = await openNewItemForm();
     await fillFields({
       Name: ' Sofa ',
       Brand: 'Nordlund',
@@ -56,24 +50,24 @@ describe('saving', () => {
       quantity: 2,
       url: 'https://s.example/d/7Qx',
     };
-    expect(listItems(await loadSavedDocument())).toMatchObject([{ product }]);
+    expect(await loadSavedElements()).toMatchObject([{ product }]);
   });
 
   it('adds one item for a double tap on Save', async () => {
-    const { loadSavedDocument } = await openNewItemForm();
-    await fillFields({ Name: 'Sofa' });
+    const { loadSavedElements } = await openNewItemForm();
+    await enterText('Name', 'Sofa');
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
     await advanceTime(0);
 
-    expect(listItems(await loadSavedDocument())).toHaveLength(1);
+    expect(await loadSavedElements()).toHaveLength(1);
   });
 
   it('discards the item and its new label on Cancel', async () => {
     const { loadSavedDocument } = await openNewItemForm();
-    await fillFields({ Name: 'Sofa' });
+    await enterText('Name', 'Sofa');
     await addLabel('Living');
 
     await pressButton('Cancel');
@@ -85,7 +79,7 @@ describe('saving', () => {
 describe('validation', () => {
   it('shows the error of every invalid field', async () => {
     await openNewItemForm();
-    await fillFields({ Link: 'abc' });
+    await enterText('Link', 'abc');
 
     await pressButton('Save');
 
@@ -124,7 +118,7 @@ describe('fields', () => {
     ['12.345', '12.345'],
   ])('shows the price %j as %j after blur', async (text, expected) => {
     await openNewItemForm();
-    await fillFields({ Price: text });
+    await enterText('Price', text);
 
     fireEvent(screen.getByLabelText('Price'), 'blur');
 
@@ -133,7 +127,7 @@ describe('fields', () => {
 
   it('steps a typed quantity', async () => {
     await openNewItemForm();
-    await fillFields({ Quantity: '5' });
+    await enterText('Quantity', '5');
 
     await pressButton('Increase quantity');
 
@@ -145,7 +139,7 @@ describe('symbol', () => {
   it('follows the name', async () => {
     await openNewItemForm();
 
-    await fillFields({ Name: 'Velvet couch' });
+    await enterText('Name', 'Velvet couch');
 
     expect(screen.getByRole('radio', { name: 'Sofa' })).toBeChecked();
   });
@@ -154,7 +148,7 @@ describe('symbol', () => {
     await openNewItemForm();
     fireEvent.press(screen.getByRole('radio', { name: 'Armchair' }));
 
-    await fillFields({ Name: 'Velvet couch' });
+    await enterText('Name', 'Velvet couch');
 
     expect(screen.getByRole('radio', { name: 'Armchair' })).toBeChecked();
   });
@@ -206,26 +200,26 @@ describe('photo', () => {
   });
 
   it('gives the item the aspect ratio of the photo', async () => {
-    const { loadSavedDocument } = await openNewItemForm();
-    await fillFields({ Name: 'Sofa' });
+    const { loadSavedElements } = await openNewItemForm();
+    await enterText('Name', 'Sofa');
     await pressButton('Choose photo');
 
     await pressButton('Save');
 
-    expect(listItems(await loadSavedDocument())).toMatchObject([
+    expect(await loadSavedElements()).toMatchObject([
       { width: 200, height: 100, product: { imagePath: expect.any(String) } },
     ]);
   });
 
   it('saves no photo after Remove photo', async () => {
-    const { loadSavedDocument } = await openNewItemForm();
-    await fillFields({ Name: 'Sofa' });
+    const { loadSavedElements } = await openNewItemForm();
+    await enterText('Name', 'Sofa');
     await pressButton('Choose photo');
 
     await pressButton('Remove photo');
     await pressButton('Save');
 
-    expect(listItems(await loadSavedDocument())).toMatchObject([
+    expect(await loadSavedElements()).toMatchObject([
       { width: 200, height: 90, product: { imagePath: null } },
     ]);
   });
@@ -233,7 +227,7 @@ describe('photo', () => {
   it('stays open on Save while a photo is being processed', async () => {
     const downscaleImage = () => new Promise<never>(() => {});
     await openNewItemForm(createDocument(), { services: { downscaleImage } });
-    await fillFields({ Name: 'Sofa' });
+    await enterText('Name', 'Sofa');
     await pressButton('Choose photo');
 
     await pressButton('Save');

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/interactions';
+import { enterText, pressButton } from '@test/interactions';
 import { createDocument, createItemElement, createLabel, createProduct } from '@test/records';
 import { renderEditor } from '@test/renderApp';
 
@@ -52,7 +52,7 @@ describe('ProductFormScreen in view mode', () => {
     await openDetails();
     await pressButton('Edit');
 
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Couch');
+    await enterText('Name', 'Couch');
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Couch' })).toBeOnTheScreen();

@@ -11,7 +11,7 @@ describe('parseQuantity', () => {
   });
 
   it.each(['', '0', '100', '1.5', '-1', '1e1', 'two'])('rejects %j', (text) => {
-    expect(() => parseQuantity(text)).toThrow('Enter a whole number from 1 to 99');
+    expect(() => parseQuantity(text)).toThrow('Enter a whole number, 1–99');
   });
 });
 

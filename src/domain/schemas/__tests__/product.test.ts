@@ -12,7 +12,7 @@ describe('createProductSchema', () => {
     ['name', 'x'.repeat(101), 'Use 100 characters or fewer'],
     ['brand', 'x'.repeat(81), 'Use 80 characters or fewer'],
     ['price', '-5', "A price can't be negative"],
-    ['quantity', '0', 'Enter a whole number from 1 to 99'],
+    ['quantity', '0', 'Enter a whole number, 1–99'],
     ['link', 'abc', 'Enter a valid link'],
     ['pendingLabelName', 'x'.repeat(31), 'Use 30 characters or fewer'],
   ])('rejects an invalid %s', (field, text, expectedMessage) => {
