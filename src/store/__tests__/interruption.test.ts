@@ -7,14 +7,14 @@ import { createDeletionPatch, createFurnishedDocument } from '@test/documents';
 import { createMemoryFileStore } from '@test/memoryFileStore';
 import { openNodeSqlite } from '@test/nodeSqlite';
 import { createBoard } from '@test/records';
-import { startStore } from '@test/startStore';
+import { startStore, type AppStore } from '@test/startStore';
 import { setUpTemporaryDirectory } from '@test/temporaryDirectory';
 
 import { deleteBoardAtom, duplicateBoardAtom } from '../boards';
 import { enqueuePatchAtom, flushSaveQueueAtom } from '../saveQueue';
 import { changeCurrencyAtom } from '../settings';
 
-type Operation = (store: Awaited<ReturnType<typeof startStore>>) => Promise<unknown>;
+type Operation = (store: AppStore) => Promise<unknown>;
 
 /** What is on disk if the process is killed at one moment. */
 interface DiskSnapshot {
