@@ -127,3 +127,11 @@ export function runEditStep(store: AppStore, { name, input }: EditStep): void {
     if (!(error instanceof UserFacingError)) throw error;
   }
 }
+
+/** The time limit ends shrinking, which can otherwise run for many minutes after a failure. */
+export const RUN_PARAMETERS = {
+  seed: 1,
+  numRuns: 40,
+  interruptAfterTimeLimit: 90_000,
+  markInterruptAsFailure: true,
+};

@@ -14,7 +14,7 @@ import { cartAtom } from '../cart';
 import { canUndoAtom, commitActionAtom, redoAtom, undoAtom } from '../history';
 import { documentAtom } from '../openBoard';
 import { setSnapToGridAtom } from '../settings';
-import { editStepArbitrary, runEditStep, type EditStep } from './editSteps';
+import { editStepArbitrary, RUN_PARAMETERS, runEditStep, type EditStep } from './editSteps';
 
 /** Fewer steps than the history holds, so that every one can be undone. */
 const stepsArbitrary = fc.array(editStepArbitrary, { maxLength: 60, size: 'max' });
@@ -27,7 +27,7 @@ function assertForAnySteps(checkProperty: (store: AppStore, steps: EditStep[]) =
     store.set(startBoardSessionAtom, { board: createBoard(), document: createFurnishedDocument() });
     checkProperty(store, steps);
   });
-  return fc.assert(property, { seed: 1, numRuns: 50 });
+  return fc.assert(property, RUN_PARAMETERS);
 }
 
 function undoAllSteps(store: AppStore) {

@@ -12,7 +12,7 @@ import { loadBoardAtom } from '../boards';
 import { startBoardSessionAtom } from '../boardSession';
 import { documentAtom } from '../openBoard';
 import { flushSaveQueueAtom } from '../saveQueue';
-import { editStepArbitrary, runEditStep, type EditStep } from './editSteps';
+import { editStepArbitrary, RUN_PARAMETERS, runEditStep, type EditStep } from './editSteps';
 
 jest.mock('@/services/toasts');
 
@@ -69,7 +69,7 @@ function assertForAnySession(checkProperty: (session: Session) => Promise<void>)
   const property = fc.asyncProperty(stepsArbitrary, failingIndexesArbitrary, (steps, indexes) =>
     runSession(steps, indexes).then(checkProperty),
   );
-  return fc.assert(property, { seed: 1, numRuns: 40 });
+  return fc.assert(property, RUN_PARAMETERS);
 }
 
 /** Converts -0 to 0, as SQLite does. JSON keeps every other finite number exact. */
