@@ -1,4 +1,5 @@
 export { boardColors } from './boardColors';
+export { createSheetStyle } from './createSheetStyle';
 export { createThemedStyles } from './createThemedStyles';
 export { contentColumn, layout, motion, radius, spacing } from './metrics';
 export { ThemeProvider, useTheme } from './ThemeProvider';

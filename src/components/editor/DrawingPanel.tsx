@@ -14,7 +14,14 @@ import {
   drawingVerticesAtom,
   undoDrawingStepAtom,
 } from '@/store/roomDraft';
-import { contentColumn, createThemedStyles, layout, radius, spacing } from '@/theme';
+import {
+  contentColumn,
+  createSheetStyle,
+  createThemedStyles,
+  layout,
+  radius,
+  spacing,
+} from '@/theme';
 
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -79,15 +86,12 @@ export function DrawingPanel() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles((theme) => ({
   sheet: {
+    ...createSheetStyle(theme),
     gap: spacing.md,
     paddingTop: spacing.lg,
     paddingHorizontal: spacing.xl,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.sheet,
   },
   floatingPanel: {
     ...contentColumn,
@@ -98,8 +102,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     padding: spacing.md,
     paddingLeft: spacing.xl,
     borderRadius: radius.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    backgroundColor: theme.colors.surface,
+    boxShadow: theme.shadows.floating,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   flexible: { flex: 1 },

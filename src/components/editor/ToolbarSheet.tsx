@@ -1,53 +1,68 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Pressable } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { createThemedStyles, layout, radius, spacing } from '@/theme';
+import { createSheetStyle, createThemedStyles, layout, motion, spacing } from '@/theme';
 
+import { SheetHandle } from '../ui/SheetHandle';
 import { Tools, type ToolHandlers } from './Tools';
 
-const HANDLE_HEIGHT = 22;
+const TOOLS_TOP = 22;
 const TOOLS_HEIGHT = 66;
+/** A release settles where the finger would have been after this long. */
+const PROJECTION_SECONDS = 0.1;
 
-/** The phone's toolbar. A spacer of its height keeps the preceding siblings docked above it. */
+/** The phone's toolbar: a bottom sheet that collapses to its handle on a swipe or a tap. */
 export function ToolbarSheet(toolHandlers: ToolHandlers) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(true);
+  /** From 0 (collapsed) to 1 (expanded). */
   const expansion = useSharedValue(1);
-  const collapsedHeight = Math.max(HANDLE_HEIGHT + bottom, layout.minTouchTarget);
-  const expandedHeight = HANDLE_HEIGHT + TOOLS_HEIGHT + Math.max(bottom, spacing.md);
+  const collapsedHeight = Math.max(TOOLS_TOP + bottom, layout.minTouchTarget);
+  const dragRange = TOOLS_TOP + TOOLS_HEIGHT + Math.max(bottom, spacing.md) - collapsedHeight;
+
+  function snapSheet(shouldExpand: boolean) {
+    setIsExpanded(shouldExpand);
+    expansion.set(withTiming(shouldExpand ? 1 : 0, { duration: motion.fastMs }));
+  }
+
+  const dragGesture = Gesture.Pan()
+    .withTestId('toolbar-drag')
+    .activeOffsetY([-spacing.sm, spacing.sm])
+    .onChange(({ changeY }) => {
+      'worklet';
+      expansion.set(clamp(expansion.get() - changeY / dragRange, 0, 1));
+    })
+    .onEnd(({ velocityY }) => {
+      'worklet';
+      scheduleOnRN(snapSheet, expansion.get() - (velocityY * PROJECTION_SECONDS) / dragRange > 0.5);
+    });
+
+  const sheetStyle = useAnimatedStyle(() => ({
+    height: collapsedHeight + expansion.get() * dragRange,
+  }));
   const toolsStyle = useAnimatedStyle(() => ({ opacity: expansion.get() }));
 
   return (
-    <>
-      <View style={[styles.spacer, { height: isExpanded ? expandedHeight : collapsedHeight }]} />
-      <BottomSheet
-        index={isExpanded ? 1 : 0}
-        snapPoints={[collapsedHeight, expandedHeight]}
-        animatedIndex={expansion}
-        onChange={(index) => setIsExpanded(index === 1)}
-        animateOnMount={false}
-        enableDynamicSizing={false}
-        enableOverDrag={false}
-        // Otherwise a screen reader treats the whole sheet as one control.
-        accessible={false}
-        accessibilityRole="toolbar"
-        accessibilityLabel="Tools"
-        handleComponent={null}
-        backgroundComponent={null}
-        style={styles.sheet}
-      >
+    <GestureDetector gesture={dragGesture}>
+      <Animated.View role="toolbar" aria-label="Tools" style={[styles.sheet, sheetStyle]}>
         <Pressable
           role="button"
           aria-label={isExpanded ? 'Hide tools' : 'Show tools'}
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => snapSheet(!isExpanded)}
           style={styles.handle}
         >
-          <View style={styles.handleBar} />
+          <SheetHandle />
         </Pressable>
         <Animated.View
           aria-hidden={!isExpanded}
@@ -55,31 +70,21 @@ export function ToolbarSheet(toolHandlers: ToolHandlers) {
         >
           <Tools {...toolHandlers} toolStyle={styles.tool} />
         </Animated.View>
-      </BottomSheet>
-    </>
+      </Animated.View>
+    </GestureDetector>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  spacer: { pointerEvents: 'none' },
-  sheet: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.sheet,
-  },
-  handle: { height: layout.minTouchTarget, alignItems: 'center', paddingTop: spacing.sm },
-  handleBar: {
-    width: 36,
-    height: 4,
-    borderRadius: radius.pill,
-    backgroundColor: colors.sheetHandle,
-  },
+const useStyles = createThemedStyles((theme) => ({
+  sheet: createSheetStyle(theme),
+  handle: { height: layout.minTouchTarget },
   tools: {
-    flexDirection: 'row',
+    position: 'absolute',
+    top: TOOLS_TOP,
+    left: spacing.md,
+    right: spacing.md,
     height: TOOLS_HEIGHT,
-    marginTop: HANDLE_HEIGHT - layout.minTouchTarget,
-    paddingHorizontal: spacing.md,
+    flexDirection: 'row',
   },
   collapsedTools: { pointerEvents: 'none' },
   tool: { flex: 1 },
