@@ -1,4 +1,4 @@
-import { useSetAtom, useStore } from 'jotai';
+import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 
 import { boardsAtom, loadBoardAtom } from '@/store/boards';
@@ -6,22 +6,22 @@ import { endBoardSessionAtom, startBoardSessionAtom } from '@/store/boardSession
 
 /** Keeps the board open in the store while the calling screen is mounted. */
 export function useBoardSession(boardId: string) {
-  // Read once: the list changes with every edit, and the name cannot change in the editor.
-  const board = useStore()
-    .get(boardsAtom)
-    ?.find(({ id }) => id === boardId);
-  const loadBoard = useSetAtom(loadBoardAtom);
-  const startBoardSession = useSetAtom(startBoardSessionAtom);
-  const endBoardSession = useSetAtom(endBoardSessionAtom);
+  const store = useStore();
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
+  // The list changes with every edit, so it is read once, for a title while the board loads.
+  const [boardName, setBoardName] = useState(
+    () => store.get(boardsAtom)?.find(({ id }) => id === boardId)?.name ?? '',
+  );
 
   useEffect(() => {
     if (status !== 'loading') return;
     let isCancelled = false;
-    loadBoard(boardId)
+    store
+      .set(loadBoardAtom, boardId)
       .then((loadedBoard) => {
         if (isCancelled) return;
-        startBoardSession(loadedBoard);
+        store.set(startBoardSessionAtom, loadedBoard);
+        setBoardName(loadedBoard.board.name);
         setStatus('ready');
       })
       .catch((error: unknown) => {
@@ -31,9 +31,9 @@ export function useBoardSession(boardId: string) {
     return () => {
       isCancelled = true;
     };
-  }, [boardId, status, loadBoard, startBoardSession]);
+  }, [store, boardId, status]);
 
-  useEffect(() => () => void endBoardSession(), [endBoardSession]);
+  useEffect(() => () => void store.set(endBoardSessionAtom), [store]);
 
-  return { boardName: board?.name ?? '', status, retryLoad: () => setStatus('loading') };
+  return { boardName, status, retryLoad: () => setStatus('loading') };
 }

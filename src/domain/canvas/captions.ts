@@ -36,16 +36,17 @@ export function formatQuantitySuffix(quantity: number): string {
 
 /** Returns `null` if the item is too small for its caption at `zoom`. */
 export function calculateItemCaption(element: ItemElement, zoom: number): CaptionLayout | null {
-  const { name, quantity, imagePath, symbolId } = element.product;
+  const { name, quantity } = element.product;
   const bounds = getBounds(getCorners(element));
   const isLargeEnough = element.width * element.height * zoom ** 2 >= MIN_ITEM_AREA;
   const text = `${name} ${formatQuantitySuffix(quantity)}`;
   if (!isLargeEnough || !fitsText(text, bounds.width * zoom)) return null;
 
-  // The centre of a photo is its subject, and the centre of a rug is usually under a table.
-  const isAtBottom = imagePath !== null || symbolId === 'rug';
-  const { x, y } = getCenter(bounds);
-  const center = { x, y: isAtBottom ? y + bounds.height / 2 - CAPTION_HEIGHT / 2 / zoom : y };
+  // At the bottom edge, where it hides the least of the picture.
+  const center = {
+    x: getCenter(bounds).x,
+    y: bounds.y + bounds.height - CAPTION_HEIGHT / 2 / zoom,
+  };
   return {
     center: convertBoardToRelative(center, element),
     maxWidth: bounds.width * zoom + 2 * CAPTION_HEIGHT,

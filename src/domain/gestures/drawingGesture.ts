@@ -80,10 +80,11 @@ export function handleDrawingTap(
   const viewport = context.viewport.get();
   const point = convertScreenToBoard(screenPoint, viewport);
   const vertexIndex = findVertexIndex(vertices, point, VERTEX_TAP_RADIUS / viewport.zoom);
-  if (vertexIndex === 0 && vertices.length >= MIN_VERTEX_COUNT) {
-    context.emitEvent({ type: 'polygonClose' });
+  if (vertexIndex !== -1) {
+    const isClosing = vertexIndex === 0 && vertices.length >= MIN_VERTEX_COUNT;
+    context.emitEvent({ type: isClosing ? 'polygonClose' : 'vertexOverlap' });
+    return;
   }
-  if (vertexIndex !== -1) return;
 
   const edgeDistances = getEdges(vertices).map((edge) => getDistanceToSegment(point, edge));
   const edgeIndex = findNearestIndex(edgeDistances, EDGE_TAP_DISTANCE / viewport.zoom);

@@ -46,6 +46,7 @@ export type CanvasEvent =
   | { readonly type: 'rotationSnap' }
   | { readonly type: 'lockedDrag'; readonly elementId: string }
   | { readonly type: 'verticesChange'; readonly vertices: readonly Point[] }
+  | { readonly type: 'vertexOverlap' }
   | { readonly type: 'polygonClose' }
   | { readonly type: 'viewportChange'; readonly viewport: Viewport };
 

@@ -3,6 +3,7 @@ import { useSetAtom } from 'jotai';
 import { transformElement } from '@/domain/actions/element';
 import type { CanvasEvent } from '@/domain/gestures/types';
 import { triggerImpactHaptic, triggerSelectionHaptic } from '@/services/haptics';
+import { showToast } from '@/services/toasts';
 import { lockedDragAtom, selectedElementIdAtom } from '@/store/selection';
 import { saveViewportAtom } from '@/store/viewport';
 
@@ -37,6 +38,9 @@ export function useCanvasEventHandler() {
         break;
       case 'verticesChange':
         changeVertices(event.vertices);
+        break;
+      case 'vertexOverlap':
+        showToast('Zoom in to add a corner this close to another.');
         break;
       case 'polygonClose':
         finishDrawing();

@@ -41,6 +41,12 @@ it('opens the Room editor when the first vertex is tapped again', async () => {
   expect(screen.getByLabelText('Room name')).toBeOnTheScreen();
 });
 
+it('explains a tap that is too close to another vertex', async () => {
+  await drawVertices([...TRIANGLE, { x: 255, y: 255 }]);
+
+  expect(await screen.findByText(/Zoom in to add a corner/)).toBeOnTheScreen();
+});
+
 it('refuses collinear vertices with a message', async () => {
   await drawVertices([50, 150, 250].map((x) => ({ x, y: 50 })));
 

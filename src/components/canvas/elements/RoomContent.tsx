@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { calculateRoomCaption } from '@/domain/canvas/captions';
 import { getRasterSize } from '@/domain/canvas/levelOfDetail';
@@ -6,7 +6,7 @@ import type { RoomElement } from '@/domain/records';
 import { boardColors, typography } from '@/theme';
 
 import { Caption } from './Caption';
-import { RoomPolygon } from './RoomPolygon';
+import { ROOM_FILL_OPACITY, RoomPolygon } from './RoomPolygon';
 import type { ElementContentProps } from './types';
 
 /** In board units. */
@@ -32,9 +32,12 @@ export function RoomContent({
       />
       {caption && (
         <Caption layout={caption} rotation={element.rotation} scale={rasterScale / captionZoom}>
-          <Text allowFontScaling={false} numberOfLines={1} style={styles.name}>
-            {name}
-          </Text>
+          <View style={styles.backing}>
+            <View style={[styles.tint, { backgroundColor: fillColor }]} />
+            <Text allowFontScaling={false} numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+          </View>
         </Caption>
       )}
     </>
@@ -42,5 +45,14 @@ export function RoomContent({
 }
 
 const styles = StyleSheet.create({
+  // The room's colour on opaque white, which masks a floor plan's own lettering under the name.
+  backing: {
+    flexShrink: 1,
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: boardColors.paper,
+  },
+  tint: { ...StyleSheet.absoluteFill, opacity: ROOM_FILL_OPACITY },
   name: { ...typography.small, color: boardColors.symbolOutline },
 });

@@ -3,7 +3,7 @@ import Svg, { Polygon } from 'react-native-svg';
 import type { Point } from '@/domain/geometry/types';
 import { boardColors } from '@/theme';
 
-const FILL_OPACITY = 0.35;
+export const ROOM_FILL_OPACITY = 0.35;
 
 interface RoomPolygonProps {
   /** As fractions of `width` and `height`, which are integers in points. */
@@ -24,7 +24,7 @@ export function RoomPolygon({ points, width, height, color, strokeWidth }: RoomP
 
   return (
     <Svg width={width} height={height} strokeWidth={strokeWidth} strokeLinejoin="round">
-      <Polygon points={coordinates} fill={color} fillOpacity={FILL_OPACITY} stroke={color} />
+      <Polygon points={coordinates} fill={color} fillOpacity={ROOM_FILL_OPACITY} stroke={color} />
       <Polygon points={coordinates} fill="none" stroke={boardColors.shadow} />
     </Svg>
   );
