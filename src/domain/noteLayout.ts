@@ -1,11 +1,13 @@
 import { BOARD_TEXT_COLOR, NOTE_COLORS } from './colors';
 import { clampSide } from './geometry/frame';
+import type { Size } from './geometry/types';
 import type { Note, NoteElement } from './records';
+import { countCharacters } from './text';
 
 type NoteKind = NoteElement['kind'];
 
-// In board units. A board is usually seen at a zoom of 0.35 to 0.5, where these are legible.
-const DEFAULT_STICKY_NOTE_SIZE = { width: 260, height: 180 };
+// All sizes are in board units, chosen to be legible at the usual zoom of 0.35 to 0.5.
+const DEFAULT_STICKY_NOTE_HEIGHT = 180;
 export const MAX_AUTOMATIC_TEXT_WIDTH = 640;
 
 export const DEFAULT_NOTES: Record<NoteKind, Note> = {
@@ -16,43 +18,54 @@ export const DEFAULT_NOTES: Record<NoteKind, Note> = {
 /** Glyph widths do not scale exactly, so a line that just fits could wrap at another zoom. */
 const TEXT_WIDTH_MARGIN_FACTOR = 1.04;
 
-/** Sizes of laid-out text in board units, padding included. */
+/** Sizes of laid-out text, padding included. */
 export interface NoteMeasurements {
   /** The width of the longest line, without wrapping. */
   readonly textWidth: number;
   /** The same for the text that the element had before the edit. */
   readonly originalTextWidth: number;
-  /** The height of the text, wrapped at the result of `calculateNoteWidth`. */
+  /** The height of the text, wrapped at the width that `calculateNoteSize` returns. */
   readonly contentHeight: number;
 }
 
-/**
- * Returns the width that a note has once saved. A text memo widens to its text, unless its original
- * text already wrapped, which means that its width was chosen. `element` is absent for a new note.
- */
-export function calculateNoteWidth(
-  kind: NoteKind,
+/** A new sticky note with long text starts wider, since it would otherwise be a tall strip. */
+function calculateStickyNoteWidth(text: string): number {
+  const characterCount = countCharacters(text);
+  if (characterCount > 240) return 560;
+  return characterCount > 90 ? 400 : 260;
+}
+
+function calculateMemoWidth(
   element: NoteElement | undefined,
   { textWidth, originalTextWidth }: NoteMeasurements,
 ): number {
-  if (kind === 'note') return (element ?? DEFAULT_STICKY_NOTE_SIZE).width;
-
   const paddedWidth = Math.ceil(textWidth * TEXT_WIDTH_MARGIN_FACTOR);
   const fittedWidth = clampSide(Math.min(paddedWidth, MAX_AUTOMATIC_TEXT_WIDTH));
   if (!element) return fittedWidth;
 
-  const wasWrapped = originalTextWidth > element.width;
-  const canWiden = !element.locked && !wasWrapped && textWidth > originalTextWidth;
+  // If the original text already wrapped, the width was chosen for that and is kept.
+  const canWiden = originalTextWidth <= element.width && textWidth > originalTextWidth;
   return canWiden ? Math.max(element.width, fittedWidth) : element.width;
 }
 
-/** Returns the height that a note has once saved. It never shrinks. */
-export function calculateNoteHeight(
-  kind: NoteKind,
-  element: NoteElement | undefined,
-  contentHeight: number,
-): number {
-  if (element?.locked) return element.height;
-  const minHeight = element?.height ?? (kind === 'note' ? DEFAULT_STICKY_NOTE_SIZE.height : 0);
-  return clampSide(Math.max(minHeight, Math.ceil(contentHeight)));
+interface NoteEdit {
+  readonly kind: NoteKind;
+  readonly text: string;
+  /** Absent for a new note. */
+  readonly element?: NoteElement;
+}
+
+/** Returns the size that a note has once saved. An existing element never shrinks. */
+export function calculateNoteSize(
+  { kind, text, element }: NoteEdit,
+  measurements: NoteMeasurements,
+): Size {
+  if (element?.locked) return { width: element.width, height: element.height };
+
+  const isSticky = kind === 'note';
+  const width = isSticky
+    ? (element?.width ?? calculateStickyNoteWidth(text))
+    : calculateMemoWidth(element, measurements);
+  const minHeight = element?.height ?? (isSticky ? DEFAULT_STICKY_NOTE_HEIGHT : 0);
+  return { width, height: clampSide(Math.max(minHeight, Math.ceil(measurements.contentHeight))) };
 }

@@ -10,7 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NOTE_COLORS } from '@/domain/colors';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { calculateNoteHeight, calculateNoteWidth } from '@/domain/noteLayout';
+import { calculateNoteSize } from '@/domain/noteLayout';
 import { useNoteForm } from '@/hooks/useNoteForm';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -34,10 +34,7 @@ export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
   const { element, control, isDirty, note, createSaveHandler } = useNoteForm(kind, elementId);
   const previewNote = { ...note, text: getPreviewText(note.text) || `Your ${name}` };
   const [measurements, setMeasurements] = useState(INITIAL_MEASUREMENTS);
-  const size = {
-    width: calculateNoteWidth(kind, element, measurements),
-    height: calculateNoteHeight(kind, element, measurements.contentHeight),
-  };
+  const size = calculateNoteSize({ kind, text: note.text, element }, measurements);
 
   return (
     <FormScreen

@@ -1,41 +1,75 @@
 import { createNoteElement } from '@test/records';
 
-import { calculateNoteHeight, calculateNoteWidth } from '../noteLayout';
+import { calculateNoteSize, type NoteMeasurements } from '../noteLayout';
 
-const stickyNote = createNoteElement({ width: 200, height: 100 });
-const textMemo = createNoteElement({ kind: 'text', width: 200, height: 100 });
-const lockedMemo = { ...textMemo, locked: true };
+const text = 'Hall';
 
-describe('calculateNoteWidth', () => {
-  it.each`
-    description                                   | kind      | element       | original | edited  | expected
-    ${'uses the default for a new sticky note'}   | ${'note'} | ${undefined}  | ${0}     | ${500}  | ${260}
-    ${'keeps the width of a sticky note'}         | ${'note'} | ${stickyNote} | ${150}   | ${500}  | ${200}
-    ${'fits a new memo to its text, plus 4%'}     | ${'text'} | ${undefined}  | ${0}     | ${100}  | ${104}
-    ${'limits the width of a new memo'}           | ${'text'} | ${undefined}  | ${0}     | ${9000} | ${640}
-    ${'gives a narrow memo the minimum side'}     | ${'text'} | ${undefined}  | ${0}     | ${3}    | ${10}
-    ${'widens a memo whose text did not wrap'}    | ${'text'} | ${textMemo}   | ${190}   | ${300}  | ${312}
-    ${'keeps the width of a memo that wrapped'}   | ${'text'} | ${textMemo}   | ${250}   | ${300}  | ${200}
-    ${'keeps the width of an unchanged memo'}     | ${'text'} | ${textMemo}   | ${199}   | ${199}  | ${200}
-    ${'keeps the width of a memo that has space'} | ${'text'} | ${textMemo}   | ${50}    | ${100}  | ${200}
-    ${'keeps the width of a locked memo'}         | ${'text'} | ${lockedMemo} | ${190}   | ${300}  | ${200}
-  `('$description', ({ kind, element, original, edited, expected }) => {
-    const measurements = { originalTextWidth: original, textWidth: edited, contentHeight: 0 };
+function createMeasurements(overrides: Partial<NoteMeasurements> = {}): NoteMeasurements {
+  return { textWidth: 100, originalTextWidth: 100, contentHeight: 60, ...overrides };
+}
 
-    expect(calculateNoteWidth(kind, element, measurements)).toBe(expected);
+describe('calculateNoteSize for a new sticky note', () => {
+  it.each([
+    [90, 260],
+    [91, 400],
+    [241, 560],
+  ])('gives %i characters a width of %i', (characterCount, expectedWidth) => {
+    const edit = { kind: 'note', text: 'a'.repeat(characterCount) } as const;
+
+    expect(calculateNoteSize(edit, createMeasurements()).width).toBe(expectedWidth);
+  });
+
+  it.each([
+    [60, 180],
+    [400.2, 401],
+    [15_000, 10_000],
+  ])('gives a content height of %d a height of %i', (contentHeight, expectedHeight) => {
+    const size = calculateNoteSize({ kind: 'note', text }, createMeasurements({ contentHeight }));
+
+    expect(size.height).toBe(expectedHeight);
   });
 });
 
-describe('calculateNoteHeight', () => {
+describe('calculateNoteSize for a new text memo', () => {
   it.each([
-    ['uses the default for a short new sticky note', 'note', undefined, 60, 180],
-    ['fits a long new sticky note to its content', 'note', undefined, 400.2, 401],
-    ['fits a new memo to its content', 'text', undefined, 60, 60],
-    ['keeps a height that holds the content', 'note', stickyNote, 60, 100],
-    ['grows to the content', 'note', stickyNote, 250, 250],
-    ['stops at the maximum side', 'text', textMemo, 15_000, 10_000],
-    ['keeps the height of a locked element', 'text', lockedMemo, 250, 100],
-  ] as const)('%s', (_description, kind, element, contentHeight, expected) => {
-    expect(calculateNoteHeight(kind, element, contentHeight)).toBe(expected);
+    [3, 10],
+    [100, 104],
+    [9000, 640],
+  ])('gives a text width of %i a width of %i', (textWidth, expectedWidth) => {
+    const size = calculateNoteSize({ kind: 'text', text }, createMeasurements({ textWidth }));
+
+    expect(size).toEqual({ width: expectedWidth, height: 60 });
+  });
+});
+
+describe('calculateNoteSize for an element of 200 × 100', () => {
+  const size = { width: 200, height: 100 };
+
+  it('grows a sticky note only in height', () => {
+    const edit = { kind: 'note', text: 'a'.repeat(300), element: createNoteElement(size) } as const;
+    const measurements = createMeasurements({ contentHeight: 900 });
+
+    expect(calculateNoteSize(edit, measurements)).toEqual({ width: 200, height: 900 });
+  });
+
+  it.each([
+    ['widens a memo whose text did not wrap', 190, 300, 312],
+    ['keeps the width of a memo whose text wrapped', 250, 300, 200],
+    ['keeps the width of a memo whose text is unchanged', 199, 199, 200],
+    ['keeps the width of a memo whose longer text fits', 50, 100, 200],
+  ])('%s', (_description, originalTextWidth, textWidth, expectedWidth) => {
+    const element = createNoteElement({ kind: 'text', ...size });
+    const measurements = createMeasurements({ originalTextWidth, textWidth });
+
+    const savedSize = calculateNoteSize({ kind: 'text', text, element }, measurements);
+
+    expect(savedSize).toEqual({ width: expectedWidth, height: 100 });
+  });
+
+  it('keeps the size of a locked element', () => {
+    const element = createNoteElement({ kind: 'text', locked: true, ...size });
+    const measurements = createMeasurements({ textWidth: 300, contentHeight: 250 });
+
+    expect(calculateNoteSize({ kind: 'text', text, element }, measurements)).toEqual(size);
   });
 });
