@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 
 import { RoomNameField } from '@/components/room/RoomNameField';
 import { RoomPreview } from '@/components/room/RoomPreview';
@@ -7,8 +7,14 @@ import { VertexListField } from '@/components/room/VertexListField';
 import { ColorPicker } from '@/components/ui/ColorPicker';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ROOM_COLORS } from '@/domain/colors';
-import { createRoomSchema } from '@/domain/schemas/room';
+import { createRoomSchema, type RoomFormValues } from '@/domain/schemas/room';
 import { useRoomDraft } from '@/hooks/useRoomDraft';
+import { showToast } from '@/services/toasts';
+
+/** The vertex list cannot take focus, so its own message may be scrolled out of view. */
+function showVerticesError({ vertices }: FieldErrors<RoomFormValues>) {
+  if (vertices?.message) showToast(vertices.message);
+}
 
 export function RoomEditorScreen() {
   const { draft, isNew, isLocked, hasChanges, saveDraft, adjustOnBoard } = useRoomDraft();
@@ -26,7 +32,7 @@ export function RoomEditorScreen() {
     <FormScreen
       title={isNew ? 'New room' : 'Edit room'}
       isDirty={hasChanges({ name, fillColor, vertices })}
-      onSave={handleSubmit(saveDraft)}
+      onSave={handleSubmit(saveDraft, showVerticesError)}
     >
       <RoomPreview name={name} fillColor={fillColor} vertices={vertices} />
       <RoomNameField control={control} />

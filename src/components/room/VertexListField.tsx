@@ -93,18 +93,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.xs,
-    paddingLeft: spacing.md,
+    gap: spacing.md,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
   },
   separator: { borderTopWidth: 1, borderTopColor: colors.border },
-  description: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    marginLeft: spacing.md,
-    marginRight: spacing.xs,
-  },
+  description: { flex: 1 },
 }));
