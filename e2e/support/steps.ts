@@ -18,6 +18,7 @@ export function getElements(page: Page, kind: ElementKind): Locator {
 
 /** Returns the axis-aligned bounds of `locator` in CSS pixels. */
 export async function measureBounds(locator: Locator): Promise<Rect> {
+  await expect(locator).toBeVisible();
   const bounds = await locator.boundingBox();
   if (!bounds) throw new Error(`${locator} has no bounding box because it is not visible`);
   return bounds;

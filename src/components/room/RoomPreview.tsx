@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import type { RoomElement } from '@/domain/records';
 import { calculateFitZoom, centerViewport, convertBoardToScreen } from '@/domain/geometry/viewport';
+import type { RoomElement } from '@/domain/records';
 import { calculateRoomGeometry } from '@/domain/roomGeometry';
 import type { RoomFormValues } from '@/domain/schemas/room';
 import { spacing } from '@/theme';
