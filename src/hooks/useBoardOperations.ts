@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'jotai';
 
 import type { Board } from '@/domain/records';
-import { reportFailure, showToast } from '@/services/toasts';
+import { reportFailure, showProgressToast, showToast } from '@/services/toasts';
 import {
   createBoardAtom,
   deleteBoardAtom,
@@ -10,7 +10,7 @@ import {
   renameBoardAtom,
 } from '@/store/boards';
 
-/** The Boards list's operations. Each reports its own failure and resolves to whether it succeeded. */
+/** Each write reports its own failure and resolves to whether it succeeded. */
 export function useBoardOperations() {
   const store = useStore();
   const navigation = useNavigation();
@@ -19,29 +19,26 @@ export function useBoardOperations() {
     navigation.navigate('Editor', { boardId: board.id });
   }
 
-  const createBoard = (name: string) =>
-    reportFailure(
-      store.set(createBoardAtom, name).then(openBoard),
-      "Couldn't create the board. Try again.",
-    );
+  function createBoard(name: string) {
+    const operation = store.set(createBoardAtom, name).then(openBoard);
+    return reportFailure(operation, "Couldn't create the board. Try again.");
+  }
 
-  const renameBoard = (board: Board, name: string) =>
-    reportFailure(
-      store.set(renameBoardAtom, board.id, name),
-      "Couldn't rename the board. Try again.",
-    );
+  function renameBoard({ id }: Board, name: string) {
+    const operation = store.set(renameBoardAtom, id, name);
+    return reportFailure(operation, "Couldn't rename the board. Try again.");
+  }
 
-  const duplicateBoard = (board: Board) =>
-    reportFailure(
-      store.set(duplicateBoardAtom, board.id).then(() => showToast('Board duplicated')),
-      "Couldn't duplicate the board. Try again.",
-    );
+  function duplicateBoard({ id }: Board) {
+    showProgressToast('Duplicating board…');
+    const operation = store.set(duplicateBoardAtom, id).then(() => showToast('Board duplicated'));
+    return reportFailure(operation, "Couldn't duplicate the board. Try again.");
+  }
 
-  const deleteBoard = (board: Board) =>
-    reportFailure(
-      store.set(deleteBoardAtom, board.id).then(() => showToast('Board deleted')),
-      "Couldn't delete the board. Try again.",
-    );
+  function deleteBoard({ id }: Board) {
+    const operation = store.set(deleteBoardAtom, id).then(() => showToast('Board deleted'));
+    return reportFailure(operation, "Couldn't delete the board. Try again.");
+  }
 
   return { openBoard, createBoard, renameBoard, duplicateBoard, deleteBoard };
 }

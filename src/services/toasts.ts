@@ -13,6 +13,12 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Stays until another toast replaces it, so the operation must report its result in one. */
+export function showProgressToast(message: string): void {
+  toast.loading(message, { id: TOAST_ID, duration: Infinity });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 /** Shows a `UserFacingError`'s message. Any other `error` is logged and shows `fallbackMessage`. */
 export function showErrorToast(error: unknown, fallbackMessage: string): void {
   const isUserFacing = error instanceof UserFacingError;
