@@ -1,12 +1,17 @@
+import { chunk } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import type { NamedColor } from '@/domain/colors';
 import { triggerSelectionHaptic } from '@/services/haptics';
-import { boardColors, createThemedStyles, layout, radius } from '@/theme';
+import { boardColors, createThemedStyles, layout, radius, spacing } from '@/theme';
 
 import { Field } from './Field';
 import { SpringPressable } from './SpringPressable';
+
+/** The most swatches that fit in a row on the narrowest phone. */
+const MAX_GROUP_SIZE = 5;
+const MAX_SWATCH_PITCH = layout.minTouchTarget + spacing.xs;
 
 interface ColorPickerProps {
   label: string;
@@ -18,6 +23,9 @@ interface ColorPickerProps {
 
 export function ColorPicker({ label, colors, value, onChange }: ColorPickerProps) {
   const styles = useStyles();
+  // Equal groups wrap as units, so that eight swatches break as 4 + 4 and never as 6 + 2.
+  const groupCount = Math.ceil(colors.length / MAX_GROUP_SIZE);
+  const groups = chunk(colors, Math.ceil(colors.length / groupCount));
 
   function selectColor(hex: string) {
     triggerSelectionHaptic();
@@ -26,21 +34,29 @@ export function ColorPicker({ label, colors, value, onChange }: ColorPickerProps
 
   return (
     <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.options}>
-        {colors.map(({ name, hex }) => (
-          <SpringPressable
-            key={hex}
-            role="radio"
-            aria-label={name}
-            aria-checked={hex === value}
-            pressedScale={0.88}
-            onPress={() => selectColor(hex)}
-            style={[styles.option, hex === value && styles.selectedOption]}
-          >
-            <View style={[styles.swatch, { backgroundColor: hex }]}>
-              {hex === value && <Check size={18} strokeWidth={2.5} color={boardColors.text} />}
-            </View>
-          </SpringPressable>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.options, { maxWidth: colors.length * MAX_SWATCH_PITCH }]}
+      >
+        {groups.map((group, groupIndex) => (
+          <View key={groupIndex} style={styles.group}>
+            {group.map(({ name, hex }) => (
+              <SpringPressable
+                key={hex}
+                role="radio"
+                aria-label={name}
+                aria-checked={hex === value}
+                pressedScale={0.88}
+                onPress={() => selectColor(hex)}
+                style={[styles.option, hex === value && styles.selectedOption]}
+              >
+                <View style={[styles.swatch, { backgroundColor: hex }]}>
+                  {hex === value && <Check size={18} strokeWidth={2.5} color={boardColors.text} />}
+                </View>
+              </SpringPressable>
+            ))}
+          </View>
         ))}
       </View>
     </Field>
@@ -48,7 +64,14 @@ export function ColorPicker({ label, colors, value, onChange }: ColorPickerProps
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap' },
+  // The margin offsets the transparent ring around each swatch.
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    marginHorizontal: -spacing.xs,
+  },
+  group: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around' },
   option: {
     width: layout.minTouchTarget,
     height: layout.minTouchTarget,

@@ -77,6 +77,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     maxWidth: 420,
     marginVertical: spacing.sm,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

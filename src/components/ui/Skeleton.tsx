@@ -10,7 +10,7 @@ import Animated, {
 import { createThemedStyles } from '@/theme';
 
 const PULSE_DURATION_MS = 800;
-const MIN_OPACITY = 0.5;
+const MIN_OPACITY = 0.55;
 
 /** A pulsing block that stands for content being loaded. `style` gives its size. */
 export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
@@ -26,5 +26,5 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  block: { borderRadius: 6, backgroundColor: colors.surfaceMuted },
+  block: { borderRadius: 6, backgroundColor: colors.border },
 }));
