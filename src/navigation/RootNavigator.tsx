@@ -28,15 +28,12 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <Stack.Navigator
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          // The iOS back swipe would compete with panning the canvas.
-          gestureEnabled: route.name !== 'Editor',
-        })}
+        screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       >
         <Stack.Screen name="Boards" component={BoardsScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} />
+        {/* The iOS back swipe would compete with panning the canvas. */}
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
         <Stack.Screen name="Cart" component={CartScreen} />

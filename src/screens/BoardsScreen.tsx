@@ -18,6 +18,7 @@ import type { Board } from '@/domain/records';
 import { useBoardGridLayout } from '@/hooks/useBoardGridLayout';
 import { useBoardOperations } from '@/hooks/useBoardOperations';
 import { useBoards } from '@/hooks/useBoards';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { radius, spacing } from '@/theme';
 
 export function BoardsScreen() {
@@ -25,6 +26,8 @@ export function BoardsScreen() {
   const { openBoard, createBoard } = useBoardOperations();
   const [isCreating, setIsCreating] = useState(false);
   const [menu, setMenu] = useState<{ board: Board; step: BoardMenuStep } | null>(null);
+  const isWideLayout = useIsWideLayout();
+  const hasBoards = boards !== null && boards.length > 0;
   const startCreating = () => setIsCreating(true);
 
   function renderContent() {
@@ -32,7 +35,7 @@ export function BoardsScreen() {
       return (
         <ErrorState
           title="Couldn't load your boards"
-          message="Nothing has been deleted. Try again in a moment."
+          message="Nothing has been deleted. Please try again."
           onRetry={refreshBoards}
         />
       );
@@ -49,22 +52,27 @@ export function BoardsScreen() {
       );
     }
     return (
-      <>
-        <BoardGrid
-          boards={boards}
-          onOpen={openBoard}
-          onOpenMenu={(board) => setMenu({ board, step: 'options' })}
-        />
-        <FloatingCreateButton onPress={startCreating} />
-      </>
+      <BoardGrid
+        boards={boards}
+        onOpen={openBoard}
+        onOpenMenu={(board) => setMenu({ board, step: 'options' })}
+      />
     );
   }
 
   return (
     <Screen>
-      <BoardsHeader />
+      <BoardsHeader
+        action={
+          hasBoards &&
+          isWideLayout && (
+            <Button label="Create board" icon={Plus} size="small" onPress={startCreating} />
+          )
+        }
+      />
       <NotSavedBanner />
       {renderContent()}
+      {hasBoards && !isWideLayout && <FloatingCreateButton onPress={startCreating} />}
       <BoardNameDialog
         isVisible={isCreating}
         title="New board"

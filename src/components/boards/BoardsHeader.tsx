@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBoardGridLayout } from '@/hooks/useBoardGridLayout';
@@ -8,7 +9,7 @@ import { layout, spacing } from '@/theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-export function BoardsHeader() {
+export function BoardsHeader({ action }: { action: ReactNode }) {
   const navigation = useNavigation();
   const { pageInset } = useBoardGridLayout();
 
@@ -22,6 +23,7 @@ export function BoardsHeader() {
           Your boards
         </Text>
       </View>
+      {action}
       <IconButton
         icon={Settings}
         label="Settings"
@@ -36,10 +38,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'flex-end',
+    gap: spacing.md,
     paddingTop: spacing.xl,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
   },
-  titles: { flex: 1, gap: spacing.xs },
+  titles: { flex: 1, gap: spacing.xs, paddingBottom: spacing.xs },
   // Aligns the icon, rather than its touch target, with the edge of the cards.
-  settingsButton: { marginRight: -10, marginBottom: -spacing.xs },
+  settingsButton: { marginRight: -10 },
 });
