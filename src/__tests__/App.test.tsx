@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { UserFacingError } from '@/domain/errors';
+import { pressButton } from '@test/interactions';
+import { createMemoryRepository } from '@test/memoryRepository';
+import { renderApp } from '@test/renderApp';
+
+jest.mock('expo-splash-screen');
+
+describe('App startup', () => {
+  beforeEach(() => jest.mocked(SplashScreen.hide).mockClear());
+
+  it('keeps the splash screen while storage is opening', async () => {
+    await renderApp({ services: { openRepository: () => new Promise(() => {}) } });
+
+    expect(SplashScreen.hide).not.toHaveBeenCalled();
+  });
+
+  it('hides the splash screen once fonts and storage are ready', async () => {
+    await renderApp();
+
+    expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows the reason when the database is from a newer version', async () => {
+    const error = new UserFacingError('Update Planstead to open your boards.');
+
+    await renderApp({ services: { openRepository: () => Promise.reject(error) } });
+
+    expect(screen.getByText(error.message)).toBeOnTheScreen();
+    expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens the Boards list when Retry succeeds', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const openRepository = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'))
+      .mockResolvedValue(createMemoryRepository());
+    await renderApp({ services: { openRepository } });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('No boards yet')).toBeOnTheScreen();
+  });
+});
