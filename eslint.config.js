@@ -23,9 +23,9 @@ const LAYER_ZONES = LAYERS.slice(0, -1).map((layer, index) => ({
 }));
 
 const RELEASE_ZONE = {
-  from: ['dev', 'test', 'e2e'],
+  from: ['dev', 'test', 'e2e', 'bench'],
   target: ['src', 'index.ts'],
-  message: 'The release bundle contains nothing from dev/, test/ or e2e/.',
+  message: 'The release bundle contains nothing from dev/, test/, e2e/ or bench/.',
 };
 
 const HERMES_MESSAGE = 'Hermes does not implement this API, although TypeScript accepts it.';
@@ -152,9 +152,14 @@ module.exports = defineConfig([
   },
   {
     name: 'type-aware rules',
-    files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
+    files: ['index.ts', '{src,dev,bench}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+    languageOptions: {
+      parserOptions: {
+        project: ['./tsconfig.json', './bench/tsconfig.json'],
+        tsconfigRootDir: __dirname,
+      },
+    },
     rules: {
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
