@@ -19,7 +19,7 @@ import { BoardSummary } from './BoardSummary';
 import { DrawingPanel } from './DrawingPanel';
 import { EditorHeader } from './EditorHeader';
 import { EmptyBoardCard } from './EmptyBoardCard';
-import { FloatingHistoryButtons } from './HistoryButtons';
+import { HistoryButtons } from './HistoryButtons';
 import { SelectionMenu } from './SelectionMenu';
 import { ToolbarRail } from './ToolbarRail';
 import { ToolbarSheet } from './ToolbarSheet';
@@ -28,7 +28,7 @@ import { ZoomButton } from './ZoomButton';
 import { Canvas } from '../canvas/Canvas';
 import { RoomShapeSheet } from '../room/RoomShapeSheet';
 
-/** A shorter rail has no room for Undo and Redo. */
+/** A shorter rail has no room for Undo and Redo, so they move to the header. */
 const MIN_FULL_RAIL_WINDOW_HEIGHT = 700;
 
 /** Lays out the canvas and the toolbars of the open board. */
@@ -36,7 +36,7 @@ export function BoardEditor({ boardName }: { boardName: string }) {
   const navigation = useNavigation();
   const { right, bottom } = useSafeAreaInsets();
   const hasRail = useIsWideLayout();
-  const hasFullRail = useWindowDimensions().height >= MIN_FULL_RAIL_WINDOW_HEIGHT && hasRail;
+  const isShort = useWindowDimensions().height < MIN_FULL_RAIL_WINDOW_HEIGHT;
   const isBoardEmpty = useAtomValue(isBoardEmptyAtom);
   const isDrawing = useAtomValue(isDrawingAtom);
   const canvasValues = useCanvasValues();
@@ -54,16 +54,18 @@ export function BoardEditor({ boardName }: { boardName: string }) {
       <EditorHeader
         title={boardName}
         subtitle={isDrawing ? 'Drawing a room' : <BoardSummary />}
-        action={<ZoomButton onPress={fitContent} />}
         onBack={isDrawing ? cancelDrawing : () => navigation.goBack()}
-      />
+      >
+        {hasRail && isShort && !isDrawing && <HistoryButtons position="header" />}
+        <ZoomButton onPress={fitContent} />
+      </EditorHeader>
       <NotSavedBanner />
       <View style={styles.body}>
-        {hasRail && <ToolbarRail {...toolHandlers} isCompact={!hasFullRail} disabled={isDrawing} />}
+        {hasRail && <ToolbarRail {...toolHandlers} isCompact={isShort} disabled={isDrawing} />}
         <View style={styles.fill}>
           <Canvas values={canvasValues} />
           <View style={[styles.controls, hasRail && { right, bottom }]}>
-            {!isDrawing && !hasFullRail && <FloatingHistoryButtons />}
+            {!isDrawing && !hasRail && <HistoryButtons position="floating" />}
             <VisibleArea>
               {isBoardEmpty && !isDrawing && !floorplanImport.isProcessing && (
                 <EmptyBoardCard onAddFloorplan={() => tools.startAdding('floorplan')} />

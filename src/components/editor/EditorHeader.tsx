@@ -11,11 +11,11 @@ import { Text } from '../ui/Text';
 interface EditorHeaderProps {
   title: string;
   subtitle: ReactNode;
-  action?: ReactNode;
+  children?: ReactNode;
   onBack: () => void;
 }
 
-export function EditorHeader({ title, subtitle, action, onBack }: EditorHeaderProps) {
+export function EditorHeader({ title, subtitle, children, onBack }: EditorHeaderProps) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
 
@@ -40,7 +40,7 @@ export function EditorHeader({ title, subtitle, action, onBack }: EditorHeaderPr
             {subtitle}
           </Text>
         </View>
-        {action}
+        {children}
       </View>
     </View>
   );

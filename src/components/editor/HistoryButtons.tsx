@@ -8,12 +8,12 @@ import { createThemedStyles, radius, spacing } from '@/theme';
 import { ToolButton } from './ToolButton';
 import { IconButton } from '../ui/IconButton';
 
-export function FloatingHistoryButtons() {
+export function HistoryButtons({ position }: { position: 'floating' | 'header' }) {
   const styles = useStyles();
   const { canUndo, canRedo, undoAction, redoAction } = useHistory();
 
   return (
-    <View style={styles.floating}>
+    <View style={styles[position]}>
       <IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={undoAction} />
       <IconButton icon={Redo2} label="Redo" disabled={!canRedo} onPress={redoAction} />
     </View>
@@ -52,5 +52,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  header: { flexDirection: 'row', marginRight: spacing.sm },
   rail: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xl, paddingVertical: spacing.sm },
 }));

@@ -111,5 +111,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  button: { flex: 1, gap: 2 },
+  button: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
 }));

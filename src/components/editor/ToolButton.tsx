@@ -46,7 +46,7 @@ export function ToolButton({
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
-        style={styles.caption}
+        style={tile !== 'none' && styles.tileCaption}
       >
         {caption}
       </Text>
@@ -72,6 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   muted: { backgroundColor: colors.surfaceMuted },
   primary: { backgroundColor: colors.primary },
-  // A long caption may overhang its button, beside a neighbour's shorter one.
-  caption: { minWidth: 70, textAlign: 'center', pointerEvents: 'none' },
+  // Tiles are evenly spaced, so a long caption overhangs its button beside a shorter one.
+  tileCaption: { minWidth: 70, textAlign: 'center', pointerEvents: 'none' },
 }));

@@ -38,9 +38,10 @@ export function formatQuantitySuffix(quantity: number): string {
 export function calculateItemCaption(element: ItemElement, zoom: number): CaptionLayout | null {
   const { name, quantity } = element.product;
   const bounds = getBounds(getCorners(element));
+  const longestSide = Math.max(element.width, element.height) * zoom;
   const isLargeEnough = element.width * element.height * zoom ** 2 >= MIN_ITEM_AREA;
   const text = `${name} ${formatQuantitySuffix(quantity)}`;
-  if (!isLargeEnough || !fitsText(text, bounds.width * zoom)) return null;
+  if (!isLargeEnough || !fitsText(text, longestSide)) return null;
 
   // At the bottom edge, where it hides the least of the picture.
   const center = {
@@ -49,7 +50,7 @@ export function calculateItemCaption(element: ItemElement, zoom: number): Captio
   };
   return {
     center: convertBoardToRelative(center, element),
-    maxWidth: bounds.width * zoom + 2 * CAPTION_HEIGHT,
+    maxWidth: longestSide + 2 * CAPTION_HEIGHT,
   };
 }
 
@@ -64,6 +65,6 @@ export function calculateRoomCaption(element: RoomElement, zoom: number): Captio
   const left = Math.max(...crossings.filter((x) => x <= poleX));
   const right = Math.min(...crossings.filter((x) => x >= poleX));
   const maxWidth = (right - left) * zoom;
-  if (!Number.isFinite(maxWidth) || !fitsText(name, maxWidth - CAPTION_HEIGHT / 2)) return null;
+  if (!Number.isFinite(maxWidth) || !fitsText(name, maxWidth - CAPTION_HEIGHT)) return null;
   return { center: convertBoardToRelative({ x: (left + right) / 2, y }, element), maxWidth };
 }
