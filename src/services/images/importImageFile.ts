@@ -44,14 +44,15 @@ async function runWriteStep<Result>(
 
 /** Throws if `image` is past a limit or truncated. Decodes nothing. */
 async function validatePickedImage(fileStore: FileStore, image: TemporaryImage) {
-  if (image.width * image.height > MAX_SOURCE_IMAGE_MEGAPIXELS * 1e6) {
-    throw new UserFacingError(IMPORT_MESSAGES.tooManyPixels);
-  }
   const file = await fileStore.openTemporaryFile(image.uri);
   if (file.byteLength > MAX_SOURCE_IMAGE_MEGABYTES * 1e6) {
     throw new UserFacingError(IMPORT_MESSAGES.tooManyBytes);
   }
   const fileInfo = await inspectImageFile(file);
+  const pixelCount = fileInfo?.pixelCount ?? image.width * image.height;
+  if (pixelCount > MAX_SOURCE_IMAGE_MEGAPIXELS * 1e6) {
+    throw new UserFacingError(IMPORT_MESSAGES.tooManyPixels);
+  }
   if (fileInfo?.isComplete === false) throw new UserFacingError(IMPORT_MESSAGES.truncated);
   return fileInfo;
 }

@@ -6,11 +6,15 @@ interface ImageFileInfo {
   readonly isComplete: boolean;
   /** How to store the image: JPEG if it is already lossy and has no alpha channel, else PNG. */
   readonly encoding: ImageEncoding;
+  /** From a JPEG or PNG header. A picker may report no size for an image too large to decode. */
+  readonly pixelCount?: number;
 }
 
-const SIGNATURE_LENGTH = 12;
+const SIGNATURE_LENGTH = 16;
 
 const JPEG_MARKER_PREFIX = 0xff;
+/** Baseline, extended and progressive. */
+const JPEG_START_OF_FRAME = [0xc0, 0xc1, 0xc2];
 const JPEG_START_OF_SCAN = 0xda;
 const JPEG_END_OF_IMAGE = [JPEG_MARKER_PREFIX, 0xd9] as const;
 /** The chunk type "IEND" and its constant checksum. */
@@ -23,26 +27,33 @@ const WEBP_ALPHA_FLAG = 0x10;
 const HEIF_ALPHA_TYPE = /urn:mpeg:(hevc:2015:auxid:1|mpegB:cicp:systems:auxiliary:alpha)/;
 
 /** Skips segments by their length, because an EXIF thumbnail has markers of its own. */
-async function findJpegScanOffset(file: ByteReader) {
+async function readJpegHeader(file: ByteReader) {
+  let pixelCount;
   let offset = 2;
   while (offset < file.byteLength) {
-    const header = await readDataView(file, offset, 4);
+    const header = await readDataView(file, offset, 9);
     const marker = header.getUint8(1);
     // Decoders tolerate padding between segments, so padding ends the search without failing it.
     const isPadding = header.getUint8(0) !== JPEG_MARKER_PREFIX || marker === JPEG_MARKER_PREFIX;
     if (isPadding || marker === JPEG_START_OF_SCAN) break;
+    if (JPEG_START_OF_FRAME.includes(marker)) {
+      pixelCount = header.getUint16(5) * header.getUint16(7);
+    }
     offset += 2 + header.getUint16(2);
   }
-  return offset;
+  return { pixelCount, scanOffset: offset };
 }
 
 async function inspectJpeg(file: ByteReader): Promise<ImageFileInfo> {
-  const scanOffset = await findJpegScanOffset(file);
-  return { isComplete: await hasEndMarker(file, JPEG_END_OF_IMAGE, scanOffset), encoding: 'jpeg' };
+  const { pixelCount, scanOffset } = await readJpegHeader(file);
+  const isComplete = await hasEndMarker(file, JPEG_END_OF_IMAGE, scanOffset);
+  return { isComplete, encoding: 'jpeg', pixelCount };
 }
 
 async function inspectPng(file: ByteReader): Promise<ImageFileInfo> {
-  return { isComplete: await hasEndMarker(file, PNG_END_CHUNK, 0), encoding: 'png' };
+  const header = await readDataView(file, 0, 24);
+  const pixelCount = header.getUint32(16) * header.getUint32(20);
+  return { isComplete: await hasEndMarker(file, PNG_END_CHUNK, 0), encoding: 'png', pixelCount };
 }
 
 async function inspectGif(file: ByteReader): Promise<ImageFileInfo> {
@@ -86,7 +97,7 @@ async function inspectHeif(file: ByteReader): Promise<ImageFileInfo> {
 
 const FORMATS = [
   { signature: /^\xff\xd8\xff/, inspect: inspectJpeg },
-  { signature: /^\x89PNG/, inspect: inspectPng },
+  { signature: /^\x89PNG.{8}IHDR/s, inspect: inspectPng },
   { signature: /^GIF8[79]a/, inspect: inspectGif },
   { signature: /^RIFF.{4}WEBP/s, inspect: inspectWebp },
   { signature: /^.{4}ftyp(avif|heic|heix|mif1)/s, inspect: inspectHeif },
