@@ -104,7 +104,7 @@ test.describe('a board with a floor plan', () => {
     const floorplan = getElements(page, 'floorplan');
     const replacementSize = { width: 300, height: 300 };
     await relaunchApp(page, { missingImages: '1' });
-    await expect(floorplan).toHaveText('Image can’t be found');
+    await expect(floorplan).toHaveText("Image can't be found");
     const { x, width } = await measureBounds(floorplan);
 
     await touch.tap(await measureCenter(floorplan));

@@ -22,7 +22,7 @@ export function EmptyThumbnail({ size }: { size: Size }) {
       preserveAspectRatio="xMidYMid slice"
     >
       <Path d={DOTS_PATH} stroke={boardColors.gridDot} strokeWidth={1.8} strokeLinecap="round" />
-      <Path d="M49 49h70v70h-70z" fill={boardColors.paper} fillOpacity={0.7} />
+      <Path d="M49 49h70v70h-70z" fill={boardColors.paper} />
       <G
         fill="none"
         stroke={boardColors.symbolOutline}
@@ -30,10 +30,10 @@ export function EmptyThumbnail({ size }: { size: Size }) {
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        {/* Walls, then the window and door, then a plus sign. */}
+        {/* Walls, then the window and door, then the dashed outline of a sofa. */}
         <Path d="M70 49h-21v70h39M110 119h9v-70h-21" strokeWidth={3} />
         <Path d="M72.5 47.8h23M72.5 50.2h23M110 116.5v-19.5a22 22 0 0 0-21.9 19.5" />
-        <Path d="M84 73v16M76 81h16" strokeWidth={2} />
+        <Path d="M57 62h18v40h-18zM75 68h-12v28h12" strokeDasharray="2 2.5" />
       </G>
     </Svg>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-na
 import type { Size } from '@/domain/geometry/types';
 import { boardColors, spacing, typography } from '@/theme';
 
-const CAPTION = 'Image can’t be found';
+const CAPTION = "Image can't be found";
 /** In screen points, like the two sizes below. */
 const MAX_ICON_SIZE = 44;
 const CONTENT_WIDTH = 160;
@@ -38,7 +38,8 @@ export function MissingImagePlaceholder({ scale, onMount, style }: MissingImageP
       role="img"
       aria-label={CAPTION}
       onLayout={({ nativeEvent }) => setLayoutSize(nativeEvent.layout)}
-      style={[style, styles.placeholder]}
+      // The outline separates a missing photo from a missing plan beneath it.
+      style={[style, styles.placeholder, { borderWidth: scale }]}
     >
       {/* A transform, because an Svg or Text laid out in board units could exhaust memory. */}
       <View style={[styles.content, { transform: [{ scale }] }]}>
@@ -62,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderColor: boardColors.shadow,
     backgroundColor: boardColors.placeholder,
   },
   content: { width: CONTENT_WIDTH, alignItems: 'center', gap: spacing.sm },

@@ -11,7 +11,7 @@ import { StoredImage } from '../StoredImage';
 
 type Props = Partial<ComponentProps<typeof StoredImage>>;
 
-const CAPTION = 'Image can’t be found';
+const CAPTION = "Image can't be found";
 const STORED_PATHS = ['images/plan.png', 'images/replacement.png'];
 const MISSING_PATH = 'images/missing.png';
 
