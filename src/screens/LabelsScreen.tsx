@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LabelsIllustration } from '@/components/illustrations/LabelsIllustration';
@@ -27,12 +27,14 @@ export function LabelsScreen() {
   const [isCreating, setIsCreating] = useState(false);
   const [labelToEdit, setLabelToEdit] = useState<Label | null>(null);
   const [summaryToDelete, setSummaryToDelete] = useState<LabelSummary | null>(null);
+  const isEmpty = summaries.length === 0;
   const isAtLimit = summaries.length >= MAX_LABEL_COUNT;
 
   const createButton = (
     <Button
       label="Create label"
       icon={Plus}
+      size={isEmpty ? 'large' : 'small'}
       disabled={isAtLimit}
       onPress={() => setIsCreating(true)}
     />
@@ -40,9 +42,9 @@ export function LabelsScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title="Labels" />
+      <ScreenHeader title="Labels" action={!isEmpty && createButton} />
       <NotSavedBanner />
-      {summaries.length === 0 ? (
+      {isEmpty ? (
         <EmptyState
           illustration={<LabelsIllustration />}
           title="No labels yet"
@@ -50,21 +52,18 @@ export function LabelsScreen() {
           action={createButton}
         />
       ) : (
-        <>
-          <ScrollView contentContainerStyle={styles.list}>
-            <LabelList
-              summaries={summaries}
-              onEdit={({ label }) => setLabelToEdit(label)}
-              onDelete={setSummaryToDelete}
-            />
-          </ScrollView>
-          <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-            <Text variant="caption" color="textSecondary" style={styles.limit}>
-              {isAtLimit ? LABEL_LIMIT_MESSAGE : `${summaries.length} of ${MAX_LABEL_COUNT} labels`}
-            </Text>
-            {createButton}
-          </View>
-        </>
+        <ScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
+        >
+          <Text variant="caption" color="textSecondary" style={styles.limit}>
+            {isAtLimit ? LABEL_LIMIT_MESSAGE : `${summaries.length} of ${MAX_LABEL_COUNT} labels`}
+          </Text>
+          <LabelList
+            summaries={summaries}
+            onEdit={({ label }) => setLabelToEdit(label)}
+            onDelete={setSummaryToDelete}
+          />
+        </ScrollView>
       )}
       <Dialog isVisible={isCreating} title="New label" onClose={() => setIsCreating(false)}>
         <LabelForm label={null} onClose={() => setIsCreating(false)} />
@@ -82,12 +81,11 @@ export function LabelsScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { ...contentColumn, paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
-  footer: {
+  content: {
     ...contentColumn,
     gap: spacing.sm,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  limit: { textAlign: 'center' },
+  limit: { paddingHorizontal: spacing.xs },
 });

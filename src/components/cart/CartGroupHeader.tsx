@@ -26,7 +26,9 @@ export function CartGroupHeader({ group }: { group: CartGroup }) {
           {name}
         </Text>
       </View>
-      <Text variant="amount">{subtotal}</Text>
+      <Text variant="amount" style={styles.subtotal}>
+        {subtotal}
+      </Text>
     </View>
   );
 }
@@ -50,4 +52,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flex: 1 },
+  subtotal: { marginLeft: 'auto' },
 });

@@ -107,6 +107,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: spacing.md,
   },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
-  details: { flexGrow: 1, justifyContent: 'center', paddingRight: layout.minTouchTarget + spacing.sm },
+  details: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingRight: layout.minTouchTarget + spacing.sm,
+  },
   toggle: { position: 'absolute', right: spacing.md, bottom: spacing.xs },
 }));

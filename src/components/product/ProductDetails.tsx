@@ -16,6 +16,7 @@ import { ColorDot } from '../ui/ColorDot';
 import { Text } from '../ui/Text';
 
 const IMAGE_TO_WINDOW_HEIGHT_RATIO = 0.33;
+const MIN_IMAGE_HEIGHT = 190;
 
 export function ProductDetails({ elementId, product }: CartLine) {
   const styles = useStyles();
@@ -32,7 +33,7 @@ export function ProductDetails({ elementId, product }: CartLine) {
         imagePath={product.imagePath}
         symbolId={product.symbolId}
         width="100%"
-        height={Math.round(windowHeight * IMAGE_TO_WINDOW_HEIGHT_RATIO)}
+        height={Math.max(windowHeight * IMAGE_TO_WINDOW_HEIGHT_RATIO, MIN_IMAGE_HEIGHT)}
         borderRadius={radius.sheet}
       />
       <View style={styles.summary}>
