@@ -45,6 +45,7 @@ export function BoardGrid({ boards, onOpen, onOpenMenu }: BoardGridProps) {
         setVisibleIndexes(viewableItems.map(({ index }) => index))
       }
       contentContainerStyle={{
+        paddingTop: gap / 2,
         paddingHorizontal: pageInset - gap / 2,
         paddingBottom: insets.bottom + BOTTOM_PADDING,
       }}

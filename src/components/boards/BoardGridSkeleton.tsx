@@ -17,7 +17,7 @@ export function BoardGridSkeleton() {
       accessible
       role="progressbar"
       aria-label="Loading boards"
-      style={[styles.grid, { gap, paddingTop: gap / 2, paddingHorizontal: pageInset }]}
+      style={[styles.grid, { gap, paddingTop: gap, paddingHorizontal: pageInset }]}
     >
       {range(ROW_COUNT * columnCount).map((index) => (
         <Card key={index} style={[styles.card, { width: cardWidth }]}>

@@ -10,9 +10,10 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { createThemedStyles, motion, radius, spacing } from '@/theme';
+import { createSheetStyle, createThemedStyles, motion, spacing } from '@/theme';
 
 import { Overlay } from './Overlay';
+import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
@@ -85,7 +86,7 @@ function SheetPanel({ title, progress, onClose, children }: SheetPanelProps) {
       />
       <GestureDetector gesture={dismissGesture}>
         <Animated.View role="dialog" aria-label={title} style={[styles.panel, slideStyle]}>
-          <View style={styles.handle} />
+          <SheetHandle />
           <ScrollView
             scrollEnabled={isScrollable}
             onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
@@ -108,24 +109,13 @@ function SheetPanel({ title, progress, onClose, children }: SheetPanelProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles((theme) => ({
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   panel: {
+    ...createSheetStyle(theme),
     flexShrink: 1,
     width: '100%',
     maxWidth: 520,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.sheet,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginVertical: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.sheetHandle,
   },
   content: { paddingTop: spacing.md, paddingHorizontal: spacing.xxl },
   title: { marginBottom: spacing.lg },
