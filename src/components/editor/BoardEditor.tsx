@@ -14,7 +14,6 @@ import { isDrawingAtom } from '@/store/roomDraft';
 
 import { ImportProgress } from '../images/ImportProgress';
 import { PermissionSheet } from '../images/PermissionSheet';
-import { NotSavedBanner } from '../NotSavedBanner';
 import { BoardSummary } from './BoardSummary';
 import { DrawingPanel } from './DrawingPanel';
 import { EditorHeader } from './EditorHeader';
@@ -59,7 +58,6 @@ export function BoardEditor({ boardName }: { boardName: string }) {
         {hasRail && isShort && !isDrawing && <HistoryButtons position="header" />}
         <ZoomButton onPress={fitContent} />
       </EditorHeader>
-      <NotSavedBanner />
       <View style={styles.body}>
         {hasRail && <ToolbarRail {...toolHandlers} isCompact={isShort} disabled={isDrawing} />}
         <View style={styles.fill}>

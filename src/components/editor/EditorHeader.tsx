@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, layout, spacing } from '@/theme';
 
+import { NotSavedBanner } from '../NotSavedBanner';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -42,6 +43,7 @@ export function EditorHeader({ title, subtitle, children, onBack }: EditorHeader
         </View>
         {children}
       </View>
+      <NotSavedBanner />
     </View>
   );
 }

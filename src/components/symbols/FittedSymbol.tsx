@@ -6,6 +6,8 @@ import { FurnitureSymbol } from './FurnitureSymbol';
 
 /** Every tile has the line weight of a symbol with this longest side, in board units. */
 const REFERENCE_SIDE = 75;
+/** Keeps the outline of a large picture fine. */
+const MAX_LINE_SCALE = 1.3;
 
 interface FittedSymbolProps {
   symbolId: SymbolId;
@@ -24,7 +26,7 @@ export function FittedSymbol({ symbolId, size }: FittedSymbolProps) {
         symbolId={symbolId}
         width={Math.round(width * fitScale)}
         height={Math.round(height * fitScale)}
-        scale={size / REFERENCE_SIDE}
+        scale={Math.min(size / REFERENCE_SIDE, MAX_LINE_SCALE)}
       />
     </View>
   );
