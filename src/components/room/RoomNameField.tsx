@@ -2,6 +2,7 @@ import { useController, type Control } from 'react-hook-form';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { RoomFormValues } from '@/domain/schemas/room';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { triggerSelectionHaptic } from '@/services/haptics';
 import { spacing } from '@/theme';
 
@@ -22,6 +23,7 @@ const NAME_SUGGESTIONS = [
 ];
 
 export function RoomNameField({ control }: { control: Control<RoomFormValues> }) {
+  const isWide = useIsWideLayout();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -32,6 +34,15 @@ export function RoomNameField({ control }: { control: Control<RoomFormValues> })
     Keyboard.dismiss();
     onChange(suggestion === value ? '' : suggestion);
   }
+
+  const chips = NAME_SUGGESTIONS.map((suggestion) => (
+    <Chip
+      key={suggestion}
+      label={suggestion}
+      isSelected={suggestion === value}
+      onPress={() => toggleSuggestion(suggestion)}
+    />
+  ));
 
   return (
     <View style={styles.container}>
@@ -44,29 +55,27 @@ export function RoomNameField({ control }: { control: Control<RoomFormValues> })
         error={error?.message}
         onChangeText={onChange}
       />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.suggestions}
-        contentContainerStyle={styles.suggestionsContent}
-      >
-        {NAME_SUGGESTIONS.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            label={suggestion}
-            isSelected={suggestion === value}
-            onPress={() => toggleSuggestion(suggestion)}
-          />
-        ))}
-      </ScrollView>
+      {isWide ? (
+        <View style={styles.wrappingRow}>{chips}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.scrollingRow}
+          contentContainerStyle={styles.scrollingRowContent}
+        >
+          {chips}
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // The row scrolls through the form's side padding, to the edges of the screen.
-  suggestions: { marginHorizontal: -spacing.xl },
-  suggestionsContent: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  scrollingRow: { marginHorizontal: -spacing.xl },
+  scrollingRowContent: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 });
