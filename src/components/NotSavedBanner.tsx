@@ -3,8 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useTransition } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { showToast } from '@/services/toasts';
-import { flushSaveQueueAtom, saveStatusAtom } from '@/store/saveQueue';
+import { showErrorToast, showToast } from '@/services/toasts';
+import { requireSavedChangesAtom, saveStatusAtom } from '@/store/saveQueue';
 import { createThemedStyles, layout, spacing } from '@/theme';
 
 import { Button } from './ui/Button';
@@ -17,7 +17,7 @@ const TITLE = 'Changes not saved';
 export function NotSavedBanner() {
   const styles = useStyles();
   const isVisible = useAtomValue(saveStatusAtom) === 'failed';
-  const flushSaveQueue = useSetAtom(flushSaveQueueAtom);
+  const requireSavedChanges = useSetAtom(requireSavedChangesAtom);
   const [isRetrying, startRetry] = useTransition();
 
   useEffect(() => {
@@ -25,14 +25,18 @@ export function NotSavedBanner() {
   }, [isVisible]);
 
   async function retrySave() {
-    const isSaved = await flushSaveQueue();
-    showToast(isSaved ? 'All changes saved' : 'Still not saved. Is this device out of space?');
+    try {
+      await requireSavedChanges();
+      showToast('All changes saved');
+    } catch (error) {
+      showErrorToast(error, TITLE);
+    }
   }
 
   if (!isVisible) return null;
   return (
     <View style={styles.banner}>
-      <Icon icon={TriangleAlert} color="danger" />
+      <Icon icon={TriangleAlert} size={20} color="danger" />
       <View style={styles.message}>
         <Text role="alert" variant="bodyStrong" maxFontSizeMultiplier={layout.maxBarFontScale}>
           {TITLE}
@@ -59,9 +63,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: 10,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.primaryMuted,
   },
   message: { flex: 1 },

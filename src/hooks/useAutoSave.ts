@@ -11,7 +11,8 @@ import {
 } from '@/store/saveQueue';
 
 const SAVE_DEBOUNCE_MS = 500;
-const RETRY_DELAY_MS = 1000;
+/** Retry n waits n steps. Together they outlast the toast, which is gone before the banner shows. */
+const RETRY_BACKOFF_STEP_MS = 1000;
 
 /** Decides when the save queue is flushed. Mount it once, above the screens. */
 export function useAutoSave(): void {
@@ -27,10 +28,9 @@ export function useAutoSave(): void {
   // A subscription instead of `useAtomValue`, so that an edit does not render the caller.
   useEffect(() => store.sub(enqueueCountAtom, scheduleFlush), [store, scheduleFlush]);
 
-  // Each failure changes `failedFlushCount`, which schedules the next retry.
   useEffect(() => {
     if (!isRetrying) return;
-    const timeoutId = setTimeout(flushSaveQueue, RETRY_DELAY_MS);
+    const timeoutId = setTimeout(flushSaveQueue, failedFlushCount * RETRY_BACKOFF_STEP_MS);
     return () => clearTimeout(timeoutId);
   }, [isRetrying, failedFlushCount, flushSaveQueue]);
 

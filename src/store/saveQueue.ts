@@ -97,11 +97,13 @@ export const flushSaveQueueAtom = atom(null, (get, set) => {
   });
 });
 
-/** Flushes the queue for an operation that works on stored records. Rejects if that fails. */
+/** Like `flushSaveQueueAtom`, but rejects with a message for the user if a write failed. */
 export const requireSavedChangesAtom = atom(null, async (_get, set) => {
   const isSaved = await set(flushSaveQueueAtom);
   if (!isSaved) {
-    throw new UserFacingError("Your latest changes aren't saved yet. Try again once they are.");
+    throw new UserFacingError(
+      "Your latest changes aren't saved yet. Check that this device has free space, then try again.",
+    );
   }
 });
 

@@ -2,7 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 import { AccessibilityInfo } from 'react-native';
 
-import { showToast } from '@/services/toasts';
+import { showErrorToast } from '@/services/toasts';
 import { deleteBoardAtom } from '@/store/boards';
 import { enqueuePatchAtom, flushSaveQueueAtom } from '@/store/saveQueue';
 import { createPatch } from '@test/documents';
@@ -71,7 +71,10 @@ describe('NotSavedBanner', () => {
     await pressRetry();
 
     expect(queryBanner()).toBeOnTheScreen();
-    expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Still not saved'));
+    expect(showErrorToast).toHaveBeenLastCalledWith(
+      expect.objectContaining({ message: expect.stringContaining("aren't saved yet") }),
+      expect.any(String),
+    );
   });
 
   it('disappears when the board with the failed writes is deleted', async () => {
