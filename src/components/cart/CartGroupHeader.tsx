@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  name: { flex: 1 },
+  // Truncated text is clipped to its line, which the font's descenders exceed.
+  name: { flex: 1, paddingBottom: 2 },
   subtotal: { marginLeft: 'auto' },
 });

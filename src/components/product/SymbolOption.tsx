@@ -8,7 +8,7 @@ import { ProductImage } from './ProductImage';
 import { SpringPressable } from '../ui/SpringPressable';
 import { Text } from '../ui/Text';
 
-const TILE_SIZE = 68;
+const TILE_SIZE = 64;
 const RING_WIDTH = 2;
 /** The selection ring, and the gap between it and the tile. */
 export const OPTION_INSET = 2 * RING_WIDTH;

@@ -70,7 +70,7 @@ function OptionStrip({ selectedIndex, children }: PropsWithChildren<{ selectedIn
 
 const styles = StyleSheet.create({
   group: { marginHorizontal: -OPTION_INSET },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.sm },
   strip: { marginHorizontal: -STRIP_PADDING },
   stripContent: { paddingHorizontal: STRIP_PADDING },
 });

@@ -224,6 +224,17 @@ describe('photo', () => {
     ]);
   });
 
+  it('deletes the photo of a cancelled form when the board closes', async () => {
+    const { services } = await openNewItemForm();
+    await pressButton('Choose photo');
+    expect(services.fileStore.storedFiles.size).toBe(1);
+
+    await pressButton('Cancel');
+    await pressButton('Back');
+
+    expect(services.fileStore.storedFiles.size).toBe(0);
+  });
+
   it('stays open on Save while a photo is being processed', async () => {
     const downscaleImage = () => new Promise<never>(() => {});
     await openNewItemForm(createDocument(), { services: { downscaleImage } });
