@@ -9,8 +9,6 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { BoardCard } from './BoardCard';
 
-/** Lets the last row scroll clear of the floating Create board button. */
-const BOTTOM_PADDING = 96;
 /** A card that only passes by during a fling does not count as visible. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
 
@@ -21,7 +19,8 @@ interface BoardGridProps {
 }
 
 export function BoardGrid({ boards, onOpen, onOpenMenu }: BoardGridProps) {
-  const { pageInset, gap, columnCount, cardWidth, thumbnailHeight } = useBoardGridLayout();
+  const { pageInset, bottomPadding, gap, columnCount, cardWidth, thumbnailHeight } =
+    useBoardGridLayout();
   const insets = useSafeAreaInsets();
   const now = useCurrentTime();
   const listRef = useRef<FlashListRef<Board>>(null);
@@ -47,7 +46,7 @@ export function BoardGrid({ boards, onOpen, onOpenMenu }: BoardGridProps) {
       contentContainerStyle={{
         paddingTop: gap / 2,
         paddingHorizontal: pageInset - gap / 2,
-        paddingBottom: insets.bottom + BOTTOM_PADDING,
+        paddingBottom: insets.bottom + bottomPadding,
       }}
       renderItem={({ item: board, index }) => (
         <View style={{ padding: gap / 2 }}>

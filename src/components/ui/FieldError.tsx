@@ -1,19 +1,23 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { typography } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A validation message, announced to screen readers when it appears or changes. */
 export function FieldError({ message }: { message: string }) {
+  const lineHeight = typography.caption.lineHeight * useWindowDimensions().fontScale;
+
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={TriangleAlert} size={15} color="danger" />
       </View>
       <Text role="alert" variant="caption" color="danger" style={styles.message}>
@@ -25,6 +29,6 @@ export function FieldError({ message }: { message: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });
