@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { RoomShape } from '@/domain/records';
 import { boardColors, radius, spacing } from '@/theme';
 
-import { RoomShapePicture } from './RoomShapePicture';
 import { Sheet } from '../ui/Sheet';
 import { SpringPressable } from '../ui/SpringPressable';
 import { Text } from '../ui/Text';
+import { RoomShapePicture } from './RoomShapePicture';
 
 const SHAPE_OPTIONS = [
   { shape: 'rect', label: 'Rectangle' },

@@ -8,12 +8,12 @@ import { MIN_VERTEX_COUNT } from '@/domain/limits';
 import type { RoomFormValues } from '@/domain/schemas/room';
 import { createThemedStyles, spacing } from '@/theme';
 
-import { VertexBadge } from './VertexBadge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { VertexBadge } from './VertexBadge';
 
 function getRemovalRestriction(isLocked: boolean, vertexCount: number): string | null {
   if (isLocked) return 'This room is locked. Unlock it on the board to change its corners.';
