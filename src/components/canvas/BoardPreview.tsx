@@ -9,7 +9,7 @@ import { sortElementsByZ } from '@/domain/layers';
 import type { BoardDocument } from '@/domain/records';
 import { boardColors, spacing } from '@/theme';
 
-import { ELEMENT_BOX_STYLE, getElementTransform } from './elements/elementBox';
+import { getStaticBoxStyle } from './elements/elementBox';
 import { ElementContent } from './elements/ElementContent';
 
 const MAX_PREVIEW_ZOOM = 0.5;
@@ -38,27 +38,25 @@ export function BoardPreview({ document, size, onImagesLoad }: BoardPreviewProps
 
   return (
     <View aria-hidden style={[styles.preview, size]}>
-      {layers.map((element) => (
-        <View
-          key={element.id}
-          style={[
-            styles.element,
-            { transform: getElementTransform(convertFrameToScreen(element, viewport)) },
-          ]}
-        >
-          <ElementContent
-            element={element}
-            rasterScale={zoom}
-            captionZoom={null}
-            onImageLoadEnd={() => setLoadedImageCount((count) => count + 1)}
-          />
-        </View>
-      ))}
+      {layers.map((element) => {
+        const boxStyle = getStaticBoxStyle(convertFrameToScreen(element, viewport), 1);
+        return (
+          <View key={element.id} style={boxStyle}>
+            <ElementContent
+              element={element}
+              rasterScale={zoom}
+              captionZoom={null}
+              boxWidth={boxStyle.width}
+              boxHeight={boxStyle.height}
+              onImageLoadEnd={() => setLoadedImageCount((count) => count + 1)}
+            />
+          </View>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: boardColors.canvas },
-  element: ELEMENT_BOX_STYLE,
 });

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { STEP_TRANSFORMS } from '@/domain/canvas/stepTransforms';
@@ -9,7 +9,12 @@ import type { BoardElement } from '@/domain/records';
 import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 
 import { ElementAnimator, type ElementAnimatedStyle } from './ElementAnimator';
-import { ELEMENT_BOX_STYLE, getElementTransform } from './elements/elementBox';
+import {
+  ANIMATED_BOX_STYLE,
+  getAnimatedBoxTransform,
+  getScaledLayerStyle,
+  getStaticBoxStyle,
+} from './elements/elementBox';
 import { ElementContent } from './elements/ElementContent';
 import type { ElementContentProps } from './elements/types';
 
@@ -20,6 +25,8 @@ const UNLOCKED_ACTIONS = [
 ];
 
 interface CanvasElementProps extends ElementContentProps {
+  /** The parent's layout points per board unit. */
+  layoutScale: number;
   /** `null` unless this element is selected. */
   selection: CanvasValues['selection'] | null;
   onAccessibilityAction: (element: BoardElement, actionName: string) => void;
@@ -27,37 +34,48 @@ interface CanvasElementProps extends ElementContentProps {
 
 export const CanvasElement = memo(function CanvasElement({
   element,
+  layoutScale,
   rasterScale,
   captionZoom,
   selection,
   onAccessibilityAction,
 }: CanvasElementProps) {
   const [animatedStyle, setAnimatedStyle] = useState<ElementAnimatedStyle | null>(null);
+  const isAnimated = selection !== null || animatedStyle !== null;
+  const boxStyle = isAnimated
+    ? { ...ANIMATED_BOX_STYLE, transform: getAnimatedBoxTransform(element) }
+    : getStaticBoxStyle(element, layoutScale);
 
   return (
-    <Animated.View
-      testID={`element-${element.kind}`}
-      accessible
-      role="button"
-      aria-label={getAccessibleName(element)}
-      aria-selected={selection !== null}
-      accessibilityActions={element.locked ? LOCKED_ACTIONS : UNLOCKED_ACTIONS}
-      onAccessibilityAction={(event) =>
-        onAccessibilityAction(element, event.nativeEvent.actionName)
-      }
-      style={[styles.box, { transform: getElementTransform(element) }, animatedStyle]}
-    >
-      <ElementContent element={element} rasterScale={rasterScale} captionZoom={captionZoom} />
-      {(selection !== null || animatedStyle !== null) && (
-        <ElementAnimator
-          elementId={element.id}
-          frame={getFrame(element)}
-          selection={selection}
-          onStyleCreate={setAnimatedStyle}
+    <View style={isAnimated && getScaledLayerStyle(layoutScale)}>
+      <Animated.View
+        testID={`element-${element.kind}`}
+        accessible
+        role="button"
+        aria-label={getAccessibleName(element)}
+        aria-selected={selection !== null}
+        accessibilityActions={element.locked ? LOCKED_ACTIONS : UNLOCKED_ACTIONS}
+        onAccessibilityAction={(event) =>
+          onAccessibilityAction(element, event.nativeEvent.actionName)
+        }
+        style={[boxStyle, animatedStyle]}
+      >
+        <ElementContent
+          element={element}
+          rasterScale={rasterScale}
+          captionZoom={captionZoom}
+          boxWidth={boxStyle.width}
+          boxHeight={boxStyle.height}
         />
-      )}
-    </Animated.View>
+        {isAnimated && (
+          <ElementAnimator
+            elementId={element.id}
+            frame={getFrame(element)}
+            selection={selection}
+            onStyleCreate={setAnimatedStyle}
+          />
+        )}
+      </Animated.View>
+    </View>
   );
 });
-
-const styles = StyleSheet.create({ box: ELEMENT_BOX_STYLE });

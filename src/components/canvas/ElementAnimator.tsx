@@ -4,10 +4,10 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import type { Frame } from '@/domain/geometry/types';
 import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 
-import { getElementTransform } from './elements/elementBox';
+import { getAnimatedBoxTransform } from './elements/elementBox';
 
 export type ElementAnimatedStyle = ReturnType<
-  typeof useAnimatedStyle<{ transform: ReturnType<typeof getElementTransform> }>
+  typeof useAnimatedStyle<{ transform: ReturnType<typeof getAnimatedBoxTransform> }>
 >;
 
 interface ElementAnimatorProps {
@@ -31,7 +31,7 @@ export function ElementAnimator({
 }: ElementAnimatorProps) {
   const style = useAnimatedStyle(() => {
     const target = selection?.get();
-    return { transform: getElementTransform(target?.id === elementId ? target : frame) };
+    return { transform: getAnimatedBoxTransform(target?.id === elementId ? target : frame) };
   });
 
   useLayoutEffect(() => onStyleCreate(style), [onStyleCreate, style]);

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { calculateElementDetails } from '@/domain/canvas/levelOfDetail';
+import { calculateLevelOfDetail } from '@/domain/canvas/levelOfDetail';
 import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 import { useElementAccessibility } from '@/hooks/canvas/useElementAccessibility';
 import { layersAtom } from '@/store/openBoard';
@@ -10,6 +10,7 @@ import { selectedElementIdAtom } from '@/store/selection';
 import { viewportAtom } from '@/store/viewport';
 
 import { CanvasElement } from './CanvasElement';
+import { getScaledLayerStyle } from './elements/elementBox';
 
 /** An element renders only when its own record, selection or level of detail changes. */
 export function ElementLayer({ selection }: Pick<CanvasValues, 'selection'>) {
@@ -21,16 +22,22 @@ export function ElementLayer({ selection }: Pick<CanvasValues, 'selection'>) {
   const handleAccessibilityAction = useElementAccessibility();
   // The draft stands in for a room while its vertices are being adjusted.
   const elements = layers.filter(({ id }) => id !== adjustedRoomId);
-  const details = calculateElementDetails(elements, { viewport, width, height, pixelRatio: scale });
+  const display = { viewport, width, height, pixelRatio: scale };
+  const { layoutScale, details } = calculateLevelOfDetail(elements, display);
 
-  return details.map(({ element, rasterScale, captionZoom }) => (
-    <CanvasElement
-      key={element.id}
-      element={element}
-      rasterScale={rasterScale}
-      captionZoom={captionZoom}
-      selection={element.id === selectedElementId ? selection : null}
-      onAccessibilityAction={handleAccessibilityAction}
-    />
-  ));
+  return (
+    <View style={getScaledLayerStyle(1 / layoutScale)}>
+      {details.map(({ element, rasterScale, captionZoom }) => (
+        <CanvasElement
+          key={element.id}
+          element={element}
+          layoutScale={layoutScale}
+          rasterScale={rasterScale}
+          captionZoom={captionZoom}
+          selection={element.id === selectedElementId ? selection : null}
+          onAccessibilityAction={handleAccessibilityAction}
+        />
+      ))}
+    </View>
+  );
 }

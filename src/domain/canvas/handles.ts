@@ -14,7 +14,7 @@ import { findNearestIndex, getDistance, rotateVector } from '../geometry/point';
 import type { Frame, Point, Rect } from '../geometry/types';
 
 // All lengths are in screen points.
-const HANDLE_HIT_SIZE = 44;
+export const HANDLE_HIT_SIZE = 44;
 /** Inside the frame a corner is hit only this close, so that a small element can be dragged. */
 const INNER_CORNER_HIT_RADIUS = 12;
 const BUTTON_DISTANCE = 34;

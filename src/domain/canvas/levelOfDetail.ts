@@ -68,13 +68,16 @@ function calculateNearScale(frames: readonly Frame[], display: Display): number 
   return scale;
 }
 
-/** Returns each element with its raster scale, and its caption zoom if it has room for one. */
-export function calculateElementDetails(elements: readonly BoardElement[], display: Display) {
+/**
+ * Returns each element's raster scale, and its caption zoom if it has room for a caption.
+ * `layoutScale` is the raster scale that most visible elements share.
+ */
+export function calculateLevelOfDetail(elements: readonly BoardElement[], display: Display) {
   const nearScale = calculateNearScale(elements, display);
   const farScale = Math.min(nearScale, FAR_RASTER_SCALE);
   const captionZoom = getCaptionZoom(display.viewport.zoom);
 
-  return elements.map((element) => {
+  const details = elements.map((element) => {
     const maxScale = getMaxRasterScale(element, display.pixelRatio);
     const scale = isNearViewport(element, display) ? nearScale : farScale;
     const hasCaption = Math.min(element.width, element.height) * captionZoom >= CAPTION_HEIGHT;
@@ -85,4 +88,5 @@ export function calculateElementDetails(elements: readonly BoardElement[], displ
       captionZoom: hasCaption ? captionZoom : null,
     };
   });
+  return { layoutScale: nearScale, details };
 }

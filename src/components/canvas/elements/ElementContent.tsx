@@ -1,38 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getRasterSize } from '@/domain/canvas/levelOfDetail';
 
-import { ELEMENT_BOX_SIDE } from './elementBox';
 import { FloorplanContent } from './FloorplanContent';
 import { ItemContent } from './ItemContent';
-import { NoteContent } from './NoteContent';
+import { NoteElementContent } from './NoteElementContent';
 import { RoomContent } from './RoomContent';
 import type { ElementContentProps } from './types';
 
-/** Lays an element out at its raster size, and scales that to fill the element box. */
-export function ElementContent(props: ElementContentProps) {
+interface BoxedContentProps extends ElementContentProps {
+  boxWidth: number;
+  boxHeight: number;
+}
+
+/** Lays an element out at its raster size, and scales that to fill its box. */
+export function ElementContent({ boxWidth, boxHeight, ...props }: BoxedContentProps) {
   const { element, rasterScale } = props;
   const { width, height } = getRasterSize(element, rasterScale);
-  const transform = [{ scaleX: ELEMENT_BOX_SIDE / width }, { scaleY: ELEMENT_BOX_SIDE / height }];
+  // Without a transform this view only affects layout, so React Native creates no native view.
+  const scaleStyle = (width !== boxWidth || height !== boxHeight) && {
+    transformOrigin: 'left top',
+    transform: [{ scaleX: boxWidth / width }, { scaleY: boxHeight / height }],
+  };
 
   return (
-    <View style={[styles.content, { width, height, transform }]}>
+    <View style={{ width, height, ...scaleStyle }}>
       {element.kind === 'floorplan' && <FloorplanContent {...props} element={element} />}
       {element.kind === 'room' && <RoomContent {...props} element={element} />}
       {element.kind === 'item' && <ItemContent {...props} element={element} />}
-      {(element.kind === 'note' || element.kind === 'text') && (
-        <NoteContent
-          kind={element.kind}
-          note={element.note}
-          width={element.width}
-          height={element.height}
-          scale={rasterScale}
-        />
-      )}
+      {'note' in element && <NoteElementContent {...props} element={element} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { transformOrigin: 'left top' },
-});

@@ -1,11 +1,11 @@
 import { useAtomValue } from 'jotai';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { convertBoardToRelative, expandFrame, getBounds } from '@/domain/geometry/frame';
 import { MIN_ELEMENT_SIDE, MIN_VERTEX_COUNT } from '@/domain/limits';
 import { drawingVerticesAtom, roomDraftAtom } from '@/store/roomDraft';
 
-import { ELEMENT_BOX_SIDE, ELEMENT_BOX_STYLE, getElementTransform } from '../elements/elementBox';
+import { ANIMATED_BOX_STYLE, getAnimatedBoxTransform } from '../elements/elementBox';
 import { RoomPolygon } from '../elements/RoomPolygon';
 
 /** The fill of the room being drawn. Its small raster is stretched; the outline hides its edges. */
@@ -17,16 +17,14 @@ export function DraftFill() {
   const frame = expandFrame({ ...getBounds(vertices), rotation: 0 }, MIN_ELEMENT_SIDE);
 
   return (
-    <View style={[styles.box, { transform: getElementTransform(frame) }]}>
+    <View style={[ANIMATED_BOX_STYLE, { transform: getAnimatedBoxTransform(frame) }]}>
       <RoomPolygon
         points={vertices.map((vertex) => convertBoardToRelative(vertex, frame))}
-        width={ELEMENT_BOX_SIDE}
-        height={ELEMENT_BOX_SIDE}
+        width={ANIMATED_BOX_STYLE.width}
+        height={ANIMATED_BOX_STYLE.height}
         color={draft.fillColor}
         strokeWidth={0}
       />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ box: ELEMENT_BOX_STYLE });

@@ -1,15 +1,14 @@
 import { range } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { convertBoardToScreen } from '@/domain/geometry/viewport';
 import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 import { drawingVerticesAtom } from '@/store/roomDraft';
-import { boardColors, fontFamilies } from '@/theme';
 
-import { Edge } from './Edge';
-import { Marker } from './Marker';
+import { DraftEdge } from './DraftEdge';
+import { DraftVertex } from './DraftVertex';
 
 const CLOSING_EDGE_OPACITY = 0.35;
 
@@ -24,7 +23,7 @@ export function DraftOutline({ viewport, vertices }: Pick<CanvasValues, 'viewpor
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {indexes.map((index) => (
-        <Edge
+        <DraftEdge
           key={index}
           points={points}
           index={index}
@@ -32,28 +31,8 @@ export function DraftOutline({ viewport, vertices }: Pick<CanvasValues, 'viewpor
         />
       ))}
       {indexes.map((index) => (
-        <Marker
-          key={index}
-          testID="draft-vertex"
-          points={points}
-          index={index}
-          diameter={24}
-          style={styles.vertex}
-        >
-          <Text allowFontScaling={false} style={styles.number}>
-            {index + 1}
-          </Text>
-        </Marker>
+        <DraftVertex key={index} points={points} index={index} />
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  vertex: {
-    borderWidth: 1,
-    borderColor: boardColors.paper,
-    backgroundColor: boardColors.selectionStrong,
-  },
-  number: { fontFamily: fontFamilies.bold, fontSize: 12, color: boardColors.paper },
-});

@@ -6,8 +6,8 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 
+import type { HandleLayout } from '@/domain/canvas/handles';
 import { clampCenter, createRectAround, getBounds, getCenter } from '@/domain/geometry/frame';
-import type { Point } from '@/domain/geometry/types';
 import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 import { boardColors, fontFamilies, radius } from '@/theme';
 
@@ -18,11 +18,11 @@ const READOUT_SIZE = { width: 112, height: 28 };
 const READOUT_DISTANCE = 32;
 
 interface TransformReadoutProps extends Pick<CanvasValues, 'preview' | 'visibleArea'> {
-  outline: DerivedValue<readonly Point[]>;
+  layout: DerivedValue<HandleLayout | null>;
 }
 
 /** Shows the size during a resize and the angle during a rotation, above the element. */
-export function TransformReadout({ preview, outline, visibleArea }: TransformReadoutProps) {
+export function TransformReadout({ layout, preview, visibleArea }: TransformReadoutProps) {
   const text = useDerivedValue(() => {
     const transform = preview.get();
     if (!transform || transform.type === 'move') return '';
@@ -34,8 +34,9 @@ export function TransformReadout({ preview, outline, visibleArea }: TransformRea
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
 
   const animatedStyle = useAnimatedStyle(() => {
-    if (text.get() === '' || outline.get().length === 0) return { opacity: 0 };
-    const bounds = getBounds(outline.get());
+    const corners = layout.get()?.corners;
+    if (!corners || text.get() === '') return { opacity: 0 };
+    const bounds = getBounds(corners);
     const anchor = { x: getCenter(bounds).x, y: bounds.y - READOUT_DISTANCE };
     const center = clampCenter(anchor, READOUT_SIZE, visibleArea.get());
     const { x, y } = createRectAround(center, READOUT_SIZE);

@@ -1,13 +1,14 @@
 import { createFloorplanElement, createItemElement, createRoomElement } from '@test/records';
 import { range, sumBy } from 'es-toolkit';
 
-import { calculateElementDetails, getRasterSize } from '../levelOfDetail';
+import { calculateLevelOfDetail, getRasterSize } from '../levelOfDetail';
 
 const MEBIBYTE = 2 ** 20;
 
 function calculateDetails(elements, zoom, pixelRatio = 3) {
   const viewport = { x: 0, y: 0, zoom };
-  return calculateElementDetails(elements, { viewport, width: 390, height: 844, pixelRatio });
+  return calculateLevelOfDetail(elements, { viewport, width: 390, height: 844, pixelRatio })
+    .details;
 }
 
 const getRasterScale = (element, zoom) => calculateDetails([element], zoom)[0].rasterScale;

@@ -9,15 +9,15 @@ import { boardColors } from '@/theme';
 const LAYOUT_LENGTH = 100;
 const THICKNESS = 2;
 
-interface EdgeProps {
+interface DraftEdgeProps {
   /** A polygon's vertices, in screen points. */
-  points: Pick<DerivedValue<readonly Point[]>, 'get'>;
+  points: DerivedValue<Point[]>;
   index: number;
   opacity?: number;
 }
 
 /** A polygon's edge as a stretched view, which needs no layout or bitmap at any length. */
-export function Edge({ points, index, opacity = 1 }: EdgeProps) {
+export function DraftEdge({ points, index, opacity = 1 }: DraftEdgeProps) {
   const animatedStyle = useAnimatedStyle(() => {
     const edge = getEdge(points.get(), index);
     const length = edge ? getDistance(edge.start, edge.end) : 0;
