@@ -1,11 +1,12 @@
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { useAnimatedProps, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+
 import { layOutCanvas, moveFingers, pressFingers, tapCanvas } from '@test/canvasTouches';
 import { pressButton } from '@test/interactions';
 import { createDocument, createItemElement, createNoteElement } from '@test/records';
 import { renderEditor } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 import { copyToWorkletRuntime, isAppWorklet, listNonWorkletCaptures } from '@test/workletRuntime';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { useAnimatedProps, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');

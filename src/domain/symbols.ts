@@ -29,7 +29,7 @@ export const SYMBOLS = {
 
 export type SymbolId = keyof typeof SYMBOLS;
 
-export function isSymbolId(value: string): value is SymbolId {
+function isSymbolId(value: string): value is SymbolId {
   return Object.hasOwn(SYMBOLS, value);
 }
 

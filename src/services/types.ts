@@ -2,7 +2,7 @@ import type { View } from 'react-native';
 
 import type { Repository } from './database/types';
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** A BCP 47 tag, such as `de-DE`. */
   readonly languageTag: string;
   /** An ISO 4217 code, or `null` when the locale has no currency. */

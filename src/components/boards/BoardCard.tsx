@@ -6,11 +6,11 @@ import { formatRelativeTime } from '@/domain/relativeTime';
 import { triggerImpactHaptic } from '@/services/haptics';
 import { boardColors, radius, spacing } from '@/theme';
 
-import { BoardThumbnail } from './BoardThumbnail';
 import { Card, CARD_BORDER_WIDTH } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { SpringPressable } from '../ui/SpringPressable';
 import { Text } from '../ui/Text';
+import { BoardThumbnail } from './BoardThumbnail';
 
 interface BoardCardProps {
   board: Board;

@@ -1,9 +1,9 @@
 import type { Board } from '@/domain/records';
 import { useBoardOperations } from '@/hooks/useBoardOperations';
 
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { BoardMenuSheet } from './BoardMenuSheet';
 import { BoardNameDialog } from './BoardNameDialog';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 export type BoardMenuStep = 'closed' | 'options' | 'rename' | 'delete';
 

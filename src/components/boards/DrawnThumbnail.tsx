@@ -9,8 +9,8 @@ import { loadBoardAtom } from '@/store/boards';
 import { captureThumbnailAtom } from '@/store/thumbnails';
 import { boardColors } from '@/theme';
 
-import { EmptyThumbnail } from './EmptyThumbnail';
 import { BoardPreview } from '../canvas/BoardPreview';
+import { EmptyThumbnail } from './EmptyThumbnail';
 
 /** Longer than the transition back from the editor, so that the view is painted and on screen. */
 const CAPTURE_DELAY_MS = 500;

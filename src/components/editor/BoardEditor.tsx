@@ -12,8 +12,10 @@ import { useRoomDrawing } from '@/hooks/useRoomDrawing';
 import { isBoardEmptyAtom } from '@/store/openBoard';
 import { isDrawingAtom } from '@/store/roomDraft';
 
+import { Canvas } from '../canvas/Canvas';
 import { ImportProgress } from '../images/ImportProgress';
 import { PermissionSheet } from '../images/PermissionSheet';
+import { RoomShapeSheet } from '../room/RoomShapeSheet';
 import { BoardSummary } from './BoardSummary';
 import { DrawingPanel } from './DrawingPanel';
 import { EditorHeader } from './EditorHeader';
@@ -24,8 +26,6 @@ import { ToolbarRail } from './ToolbarRail';
 import { ToolbarSheet } from './ToolbarSheet';
 import { VisibleArea } from './VisibleArea';
 import { ZoomButton } from './ZoomButton';
-import { Canvas } from '../canvas/Canvas';
-import { RoomShapeSheet } from '../room/RoomShapeSheet';
 
 /** A shorter rail has no room for Undo and Redo, so they move to the header. */
 const MIN_FULL_RAIL_WINDOW_HEIGHT = 700;

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useHistory } from '@/hooks/useHistory';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
-import { ToolButton } from './ToolButton';
 import { IconButton } from '../ui/IconButton';
+import { ToolButton } from './ToolButton';
 
 export function HistoryButtons({ position }: { position: 'floating' | 'header' }) {
   const styles = useStyles();

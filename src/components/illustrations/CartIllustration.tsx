@@ -2,10 +2,10 @@ import { G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
+import { traceCircle, traceRect } from '../symbols/paths';
 import { IllustrationFrame, type IllustrationProps } from './IllustrationFrame';
 import { Paper } from './Paper';
 import { SceneSymbol } from './SceneSymbol';
-import { traceCircle, traceRect } from '../symbols/paths';
 
 /** Product cards dropping into an empty shopping cart. */
 export function CartIllustration({ width }: IllustrationProps) {

@@ -2,12 +2,12 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
+import { traceRect } from '../symbols/paths';
 import { IllustrationFrame, type IllustrationProps } from './IllustrationFrame';
 import { INKS } from './inks';
 import { Paper } from './Paper';
 import { SceneSymbol } from './SceneSymbol';
 import { Walls } from './Walls';
-import { traceRect } from '../symbols/paths';
 
 /** A crooked floor plan whose furniture has slid to one side, with a warning badge. */
 export function ErrorIllustration({ width }: IllustrationProps) {

@@ -3,10 +3,10 @@ import { Circle, G, Path } from 'react-native-svg';
 import { LABEL_COLORS } from '@/domain/colors';
 import { useTheme } from '@/theme';
 
+import { PALETTE } from '../symbols/palette';
 import { IllustrationFrame, type IllustrationProps } from './IllustrationFrame';
 import { Paper } from './Paper';
 import { SceneSymbol } from './SceneSymbol';
-import { PALETTE } from '../symbols/palette';
 
 const [TERRACOTTA, BLUE, GREEN] = LABEL_COLORS;
 

@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
-import { INKS } from './inks';
 import { PALETTE } from '../symbols/palette';
+import { INKS } from './inks';
 
 /** Overlapping translucent strokes give a soft shadow without the bitmap that a filter needs. */
 const SHADOW_STROKE_WIDTHS = [2, 4, 6, 8, 10];

@@ -2,12 +2,12 @@ import { G, Path } from 'react-native-svg';
 
 import { NOTE_COLORS } from '@/domain/colors';
 
+import { traceRect } from '../symbols/paths';
 import { IllustrationFrame, type IllustrationProps } from './IllustrationFrame';
 import { INKS } from './inks';
 import { Paper } from './Paper';
 import { SceneSymbol } from './SceneSymbol';
 import { Walls } from './Walls';
-import { traceRect } from '../symbols/paths';
 
 /** A partly furnished floor plan with a sticky note. */
 export function PlanIllustration({ width }: IllustrationProps) {

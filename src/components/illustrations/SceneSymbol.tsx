@@ -2,9 +2,9 @@ import { G } from 'react-native-svg';
 
 import { SYMBOLS, type SymbolId } from '@/domain/symbols';
 
-import { LINE_WIDTH } from './IllustrationFrame';
 import { DrawingPaths } from '../symbols/DrawingPaths';
 import { SYMBOL_DRAWINGS } from '../symbols/drawings';
+import { LINE_WIDTH } from './IllustrationFrame';
 
 interface SceneSymbolProps {
   symbolId: SymbolId;

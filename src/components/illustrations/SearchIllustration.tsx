@@ -1,11 +1,11 @@
 import { Circle, G, Path } from 'react-native-svg';
 
+import { PALETTE } from '../symbols/palette';
+import { traceRect } from '../symbols/paths';
 import { IllustrationFrame, type IllustrationProps } from './IllustrationFrame';
 import { INKS } from './inks';
 import { Paper } from './Paper';
 import { SceneSymbol } from './SceneSymbol';
-import { PALETTE } from '../symbols/palette';
-import { traceRect } from '../symbols/paths';
 
 const ROWS = [
   { symbolId: 'armchair', y: 53 },

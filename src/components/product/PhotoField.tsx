@@ -10,11 +10,11 @@ import type { useImageImport } from '@/hooks/useImageImport';
 import type { ImageSource } from '@/services/types';
 import { createThemedStyles, layout, radius, spacing, useTheme } from '@/theme';
 
-import { ProductImage } from './ProductImage';
 import { PermissionSheet } from '../images/PermissionSheet';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { SpringPressable } from '../ui/SpringPressable';
+import { ProductImage } from './ProductImage';
 
 const PREVIEW_SIZE = 104;
 

@@ -7,13 +7,13 @@ import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { labelsAtom } from '@/store/openBoard';
 import { contentColumn, createThemedStyles, radius, spacing } from '@/theme';
 
+import { Card } from '../ui/Card';
+import { ColorDot } from '../ui/ColorDot';
+import { Text } from '../ui/Text';
 import { IncludeToggle } from './IncludeToggle';
 import { LineTotal } from './LineTotal';
 import { ProductImage } from './ProductImage';
 import { ProductLink } from './ProductLink';
-import { Card } from '../ui/Card';
-import { ColorDot } from '../ui/ColorDot';
-import { Text } from '../ui/Text';
 
 const IMAGE_TO_WINDOW_HEIGHT_RATIO = 0.33;
 const MIN_IMAGE_HEIGHT = 190;

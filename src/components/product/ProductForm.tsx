@@ -14,13 +14,13 @@ import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { showToast } from '@/services/toasts';
 import { spacing } from '@/theme';
 
+import { FormScreen } from '../ui/FormScreen';
+import { FormTextField } from '../ui/FormTextField';
 import { LabelsField } from './LabelsField';
 import { PhotoField } from './PhotoField';
 import { PriceField } from './PriceField';
 import { QuantityField } from './QuantityField';
 import { SymbolPicker } from './SymbolPicker';
-import { FormScreen } from '../ui/FormScreen';
-import { FormTextField } from '../ui/FormTextField';
 
 interface ProductFormProps {
   isNew: boolean;

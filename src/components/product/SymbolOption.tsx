@@ -4,9 +4,9 @@ import { SYMBOLS, type SymbolId } from '@/domain/symbols';
 import { triggerSelectionHaptic } from '@/services/haptics';
 import { createThemedStyles, layout, radius } from '@/theme';
 
-import { ProductImage } from './ProductImage';
 import { SpringPressable } from '../ui/SpringPressable';
 import { Text } from '../ui/Text';
+import { ProductImage } from './ProductImage';
 
 const TILE_SIZE = 64;
 const RING_WIDTH = 2;

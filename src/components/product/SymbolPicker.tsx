@@ -7,8 +7,8 @@ import { SYMBOL_IDS, type SymbolId } from '@/domain/symbols';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { spacing } from '@/theme';
 
-import { OPTION_INSET, OPTION_WIDTH, SymbolOption } from './SymbolOption';
 import { Field } from '../ui/Field';
+import { OPTION_INSET, OPTION_WIDTH, SymbolOption } from './SymbolOption';
 
 const LABEL = 'On the board';
 /** The box comes first, because a new form starts with it. */

@@ -12,10 +12,10 @@ import {
 import { useServices } from '@/hooks/useServices';
 import { contentColumn, spacing } from '@/theme';
 
-import { CurrencyRow } from './CurrencyRow';
 import { SearchIllustration } from '../illustrations/SearchIllustration';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
+import { CurrencyRow } from './CurrencyRow';
 
 const COMMON_CODES = ['USD', 'EUR', 'GBP', 'JPY'];
 

@@ -2,9 +2,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 
+import { ErrorIllustration } from '../illustrations/ErrorIllustration';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { ErrorIllustration } from '../illustrations/ErrorIllustration';
 
 interface ErrorStateProps {
   title: string;

@@ -4,10 +4,10 @@ import { createRectAround, getCenter } from '../geometry/frame';
 import type { Point } from '../geometry/types';
 import { createHistoryEntry } from '../history';
 import { createNextLabel, findLabelByName, getNextLabelColor } from '../labels';
-import { addElement, createCenteredFrame, createElementBase } from './addElement';
-import type { ActionContext, BoardAction } from './types';
 import { getDefaultItemSize, shouldResizeItem } from '../product/itemSize';
 import type { ProductInput } from '../product/productForm';
+import { addElement, createCenteredFrame, createElementBase } from './addElement';
+import type { ActionContext, BoardAction } from './types';
 
 /** Returns the ids for `labelNames`, and the board's labels extended by those that it lacked. */
 function resolveLabels({ document, createId }: ActionContext, labelNames: readonly string[]) {

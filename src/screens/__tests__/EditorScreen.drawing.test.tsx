@@ -1,8 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { layOutCanvas, tapCanvas } from '@test/canvasTouches';
 import { getButton, pressButton } from '@test/interactions';
 import { renderEditor } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
-import { screen } from '@testing-library/react-native';
 
 const SHEET_EXIT_MS = 500;
 const TRIANGLE = [

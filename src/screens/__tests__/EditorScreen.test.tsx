@@ -1,3 +1,5 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { dragOnCanvas, layOutCanvas, tapCanvas } from '@test/canvasTouches';
 import { getButton, pressButton, selectElement } from '@test/interactions';
 import { createMemoryRepository } from '@test/memoryRepository';
@@ -10,7 +12,6 @@ import {
   createProduct,
 } from '@test/records';
 import { renderApp, renderEditor } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 const CENTER = { x: 100, y: 50 };
 

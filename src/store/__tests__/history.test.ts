@@ -1,3 +1,6 @@
+import { range } from 'es-toolkit';
+
+import { copyElement, deleteElement, transformElement } from '@/domain/actions/element';
 import { createMemoryRepository } from '@test/memoryRepository';
 import {
   createBoard,
@@ -7,9 +10,6 @@ import {
   createProduct,
 } from '@test/records';
 import { startStore } from '@test/startStore';
-import { range } from 'es-toolkit';
-
-import { copyElement, deleteElement, transformElement } from '@/domain/actions/element';
 
 import { endBoardSessionAtom, startBoardSessionAtom } from '../boardSession';
 import { canRedoAtom, canUndoAtom, commitActionAtom, redoAtom, undoAtom } from '../history';

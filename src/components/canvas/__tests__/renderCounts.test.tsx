@@ -1,3 +1,7 @@
+import { screen } from '@testing-library/react-native';
+import { range, uniq } from 'es-toolkit';
+import { Profiler } from 'react';
+
 import {
   dragOnCanvas,
   layOutCanvas,
@@ -7,9 +11,6 @@ import {
 } from '@test/canvasTouches';
 import { createDocument, createItemElement } from '@test/records';
 import { renderComponent } from '@test/render';
-import { screen } from '@testing-library/react-native';
-import { range, uniq } from 'es-toolkit';
-import { Profiler } from 'react';
 
 import { BoardEditor } from '../../editor/BoardEditor';
 import { ElementContent } from '../elements/ElementContent';

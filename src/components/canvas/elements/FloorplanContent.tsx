@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { FloorplanElement } from '@/domain/records';
 import { boardColors } from '@/theme';
 
-import type { ElementContentProps } from './types';
 import { StoredImage } from '../../images/StoredImage';
+import type { ElementContentProps } from './types';
 
 export function FloorplanContent({
   element,

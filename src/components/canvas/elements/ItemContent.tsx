@@ -9,10 +9,10 @@ import { getRasterSize } from '@/domain/canvas/levelOfDetail';
 import type { ItemElement } from '@/domain/records';
 import { boardColors, fontFamilies, radius } from '@/theme';
 
-import { Caption } from './Caption';
-import type { ElementContentProps } from './types';
 import { StoredImage } from '../../images/StoredImage';
 import { FurnitureSymbol } from '../../symbols/FurnitureSymbol';
+import { Caption } from './Caption';
+import type { ElementContentProps } from './types';
 
 export function ItemContent({
   element,

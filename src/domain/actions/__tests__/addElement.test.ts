@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import {
   applyAction,
   createActionContext,
@@ -8,7 +10,6 @@ import {
   createProduct,
   createRoomElement,
 } from '@test/records';
-import { range } from 'es-toolkit';
 
 import { sortElementsByZ } from '../../layers';
 import { addElement, createCenteredFrame } from '../addElement';

@@ -1,5 +1,6 @@
-import { createFloorplanElement, createItemElement, createRoomElement } from '@test/records';
 import { range, sumBy } from 'es-toolkit';
+
+import { createFloorplanElement, createItemElement, createRoomElement } from '@test/records';
 
 import { calculateLevelOfDetail, getRasterSize } from '../levelOfDetail';
 

@@ -1,7 +1,8 @@
+import { range } from 'es-toolkit';
+
 import { createGestureDriver } from '@test/gestureDriver';
 import { matchCloseValues } from '@test/matchers';
 import { createFloorplanElement, createNoteElement } from '@test/records';
-import { range } from 'es-toolkit';
 
 import { getCorners, getFrame } from '../../geometry/frame';
 import { addPoints, rotatePoint } from '../../geometry/point';
