@@ -41,6 +41,8 @@ export function StoredImage({
       recyclingKey={imagePath}
       contentFit={contentFit}
       allowDownscaling={!isFullResolution}
+      // Otherwise iOS decodes and caches the full image before it downscales.
+      enforceEarlyResizing={!isFullResolution}
       // The disk cache would duplicate a local file, and hide its deletion.
       cachePolicy="memory"
       alt=""

@@ -12,14 +12,17 @@ export function FloorplanContent({
   captionZoom,
   onImageLoadEnd,
 }: ElementContentProps<FloorplanElement>) {
+  // Without captions the plan is in a thumbnail, or tiny on screen.
+  const isDownsampled = captionZoom === null;
+
   return (
     <View style={styles.paper}>
       <StoredImage
         imagePath={element.image.imagePath}
-        contentFit="fill"
-        // Without captions the plan is in a thumbnail, or tiny on screen.
-        isFullResolution={captionZoom !== null}
-        placeholderScale={captionZoom === null ? 1 : rasterScale / captionZoom}
+        // Android never downsamples an image that fills its view.
+        contentFit={isDownsampled ? 'cover' : 'fill'}
+        isFullResolution={!isDownsampled}
+        placeholderScale={isDownsampled ? 1 : rasterScale / captionZoom}
         onLoadEnd={onImageLoadEnd}
         style={StyleSheet.absoluteFill}
       />

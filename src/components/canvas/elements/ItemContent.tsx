@@ -32,6 +32,7 @@ export function ItemContent({
         <StoredImage
           imagePath={imagePath}
           contentFit="contain"
+          placeholderScale={captionZoom === null ? 1 : rasterScale / captionZoom}
           onLoadEnd={onImageLoadEnd}
           style={StyleSheet.absoluteFill}
         />
