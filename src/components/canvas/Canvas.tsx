@@ -15,7 +15,10 @@ import { DraftOutline } from './overlays/DraftOutline';
 import { LockBadges } from './overlays/LockBadges';
 import { SelectionOverlay } from './overlays/SelectionOverlay';
 
-/** The content takes no touches: one gesture on the untransformed view hit-tests by geometry. */
+/**
+ * One transparent view on top takes every touch and hit-tests by geometry. `pointerEvents: 'none'`
+ * on the content would do the same, but also hide it from TalkBack's explore-by-touch.
+ */
 export function Canvas({ values }: { values: CanvasValues }) {
   const { viewport, selection, vertices } = values;
   const isDrawing = useAtomValue(isDrawingAtom);
@@ -27,28 +30,26 @@ export function Canvas({ values }: { values: CanvasValues }) {
   });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View testID="canvas" collapsable={false} style={styles.canvas}>
-        <View style={styles.content}>
-          <DotGrid viewport={viewport} />
-          <Animated.View style={[styles.board, boardStyle]}>
-            <ElementLayer selection={selection} />
-            <DraftFill />
-            <LockBadges viewport={viewport} />
-          </Animated.View>
-          {isDrawing ? (
-            <DraftOutline viewport={viewport} vertices={vertices} />
-          ) : (
-            <SelectionOverlay values={values} />
-          )}
-        </View>
-      </View>
-    </GestureDetector>
+    <View testID="canvas" style={styles.canvas}>
+      <DotGrid viewport={viewport} />
+      <Animated.View style={[styles.board, boardStyle]}>
+        <ElementLayer selection={selection} />
+        <DraftFill />
+        <LockBadges viewport={viewport} />
+      </Animated.View>
+      {isDrawing ? (
+        <DraftOutline viewport={viewport} vertices={vertices} />
+      ) : (
+        <SelectionOverlay values={values} />
+      )}
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   canvas: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: boardColors.canvas },
-  content: { flex: 1, pointerEvents: 'none' },
   board: { ...StyleSheet.absoluteFill, transformOrigin: 'left top' },
 });

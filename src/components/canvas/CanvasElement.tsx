@@ -18,7 +18,7 @@ import {
 import { ElementContent } from './elements/ElementContent';
 import type { ElementContentProps } from './elements/types';
 
-const LOCKED_ACTIONS = [{ name: 'activate' }];
+const LOCKED_ACTIONS = [{ name: 'activate', label: 'Select' }];
 const UNLOCKED_ACTIONS = [
   ...LOCKED_ACTIONS,
   ...STEP_TRANSFORMS.map(({ label }) => ({ name: label, label })),
@@ -58,6 +58,8 @@ export const CanvasElement = memo(function CanvasElement({
         onAccessibilityAction={(event) =>
           onAccessibilityAction(element, event.nativeEvent.actionName)
         }
+        // VoiceOver's double tap does not send the `activate` action.
+        onAccessibilityTap={() => onAccessibilityAction(element, 'activate')}
         style={[boxStyle, animatedStyle]}
       >
         <ElementContent

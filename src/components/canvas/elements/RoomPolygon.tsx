@@ -1,20 +1,33 @@
+import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
-import type { Point } from '@/domain/geometry/types';
-import { boardColors } from '@/theme';
+import type { Room } from '@/domain/records';
 
-export const ROOM_FILL_OPACITY = 0.35;
+/** 35%, as the alpha digits of a hex colour. */
+const FILL_ALPHA = '59';
+
+export function getTranslucentFill(fillColor: string): string {
+  return `${fillColor}${FILL_ALPHA}`;
+}
 
 interface RoomPolygonProps {
-  /** As fractions of `width` and `height`, which are integers in points. */
-  points: readonly Point[];
+  room: Omit<Room, 'name'>;
+  /** Integers, in points. */
   width: number;
   height: number;
-  color: string;
   strokeWidth: number;
 }
 
-export function RoomPolygon({ points, width, height, color, strokeWidth }: RoomPolygonProps) {
+export function RoomPolygon({ room, width, height, strokeWidth }: RoomPolygonProps) {
+  const { shape, points, fillColor } = room;
+  const fill = getTranslucentFill(fillColor);
+
+  // Unlike an Svg, a plain view needs no bitmap.
+  if (shape === 'rect') {
+    const border = { borderWidth: strokeWidth, borderColor: fillColor };
+    return <View style={{ width, height, backgroundColor: fill, ...border }} />;
+  }
+
   // Half of the outline would otherwise be clipped by the Svg's bounds.
   const convertCoordinate = (fraction: number, side: number) =>
     strokeWidth / 2 + fraction * (side - strokeWidth);
@@ -24,8 +37,7 @@ export function RoomPolygon({ points, width, height, color, strokeWidth }: RoomP
 
   return (
     <Svg width={width} height={height} strokeWidth={strokeWidth} strokeLinejoin="round">
-      <Polygon points={coordinates} fill={color} fillOpacity={ROOM_FILL_OPACITY} stroke={color} />
-      <Polygon points={coordinates} fill="none" stroke={boardColors.shadow} />
+      <Polygon points={coordinates} fill={fill} stroke={fillColor} />
     </Svg>
   );
 }

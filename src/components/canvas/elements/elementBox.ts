@@ -11,7 +11,7 @@ import type { Frame } from '@/domain/geometry/types';
 export function getStaticBoxStyle(frame: Frame, layoutScale: number) {
   const center = scalePoint(getCenter(frame), layoutScale);
   const { x, y, width, height } = createRectAround(center, getRasterSize(frame, layoutScale));
-  const transform = frame.rotation === 0 ? undefined : [{ rotate: `${frame.rotation}deg` }];
+  const transform = frame.rotation === 0 ? [] : [{ rotate: `${frame.rotation}deg` }];
   return { position: 'absolute', left: x, top: y, width, height, transform } as const;
 }
 

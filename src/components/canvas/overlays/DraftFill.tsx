@@ -15,14 +15,14 @@ export function DraftFill() {
   if (!draft || !vertices || vertices.length < MIN_VERTEX_COUNT) return null;
 
   const frame = expandFrame({ ...getBounds(vertices), rotation: 0 }, MIN_ELEMENT_SIDE);
+  const points = vertices.map((vertex) => convertBoardToRelative(vertex, frame));
 
   return (
     <View style={[ANIMATED_BOX_STYLE, { transform: getAnimatedBoxTransform(frame) }]}>
       <RoomPolygon
-        points={vertices.map((vertex) => convertBoardToRelative(vertex, frame))}
+        room={{ shape: 'polygon', points, fillColor: draft.fillColor }}
         width={ANIMATED_BOX_STYLE.width}
         height={ANIMATED_BOX_STYLE.height}
-        color={draft.fillColor}
         strokeWidth={0}
       />
     </View>

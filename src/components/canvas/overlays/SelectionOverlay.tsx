@@ -11,11 +11,12 @@ import { TransformReadout } from './TransformReadout';
 
 /** The selected element's outline and handles, drawn at screen size without a React render. */
 export function SelectionOverlay({ values }: { values: CanvasValues }) {
-  const { selection, viewport, visibleArea, preview } = values;
+  const { selection, viewport, visibleArea, preview, session } = values;
 
   const layout = useDerivedValue(() => {
     const target = selection.get();
-    if (!target) return null;
+    // Two fingers cannot use a handle, so a pinch updates only the board and the grid.
+    if (!target || session.get()?.phase === 'pinching') return null;
     return calculateHandleLayout(convertFrameToScreen(target, viewport.get()), visibleArea.get());
   });
   const isUnlocked = useDerivedValue(() => selection.get()?.locked === false);
