@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 import { resolveDefaultCurrency } from '@/domain/money/currencies';
-import { rescalePrice } from '@/domain/money/rescalePrice';
+import { isPriceRounded } from '@/domain/money/rescalePrice';
 import type { Settings } from '@/domain/records';
 
 import { createRequiredAtom } from './requiredAtom';
@@ -33,10 +33,7 @@ export const previewCurrencyChangeAtom = atom(null, async (get, set, toCurrency:
   await set(requireSavedChangesAtom);
   const prices = await get(repositoryAtom).listPrices();
   const fromCurrency = get(settingsAtom).currency;
-  const roundedPrices = prices.filter((priceMinor) => {
-    const rescaledPrice = rescalePrice(priceMinor, fromCurrency, toCurrency);
-    return rescalePrice(rescaledPrice, toCurrency, fromCurrency) !== priceMinor;
-  });
+  const roundedPrices = prices.filter((price) => isPriceRounded(price, fromCurrency, toCurrency));
   return { priceCount: prices.length, roundedCount: roundedPrices.length };
 });
 

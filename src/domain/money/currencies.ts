@@ -18,6 +18,24 @@ const NON_SPENDABLE_CODES = new Set([
   ...['XAG', 'XAU', 'XBA', 'XBB', 'XBC', 'XBD', 'XDR', 'XPD', 'XPT', 'XSU', 'XTS', 'XUA', 'XXX'],
 ]);
 
+/** Names and signs that people search for, and that the ISO 4217 list lacks. */
+const ALIASES_BY_CODE: Record<string, string[]> = {
+  CNY: ['Chinese yuan', 'RMB', '¥'],
+  EUR: ['€'],
+  GBP: ['British pound', 'UK', 'Great Britain', 'England', '£'],
+  HUF: ['Hungarian forint'],
+  IDR: ['Indonesian rupiah'],
+  INR: ['₹'],
+  JPY: ['Japanese yen', '¥', '円'],
+  KRW: ['South Korean won', '₩'],
+  PLN: ['Polish zloty'],
+  THB: ['Thai baht'],
+  UAH: ['Ukrainian hryvnia'],
+  USD: ['American dollar', 'USA', '$'],
+  VND: ['Vietnamese dong'],
+  ZAR: ['South African rand'],
+};
+
 const CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !NON_SPENDABLE_CODES.has(code))
   .map(({ code, currency, digits, countries }) => ({
@@ -39,6 +57,11 @@ export function getCurrency(code: string): Currency {
   return currency;
 }
 
+/** Returns the number of minor units in one major unit of `code`. */
+export function getMinorUnitScale(code: string): number {
+  return 10 ** getCurrency(code).digits;
+}
+
 /** Returns the locale's currency code, or USD if the locale has none that the app supports. */
 export function resolveDefaultCurrency(localeCurrencyCode: string | null): string {
   return localeCurrencyCode !== null && isCurrencyCode(localeCurrencyCode)
@@ -50,13 +73,17 @@ function normalizeSearchText(text: string): string {
   return deburr(text.normalize('NFKC')).trim().toLowerCase();
 }
 
-/** Returns the matches by code, then by name, then by country. A blank `query` matches all. */
+/** Returns the matches by code, then by alias, name and country. A blank `query` matches all. */
 export function searchCurrencies(query: string): Currency[] {
-  const prefix = normalizeSearchText(query);
+  // A plural such as "euros" matches its singular.
+  const prefix = normalizeSearchText(query).replace(/(.{3})s$/, '$1');
   const hasWordWithPrefix = (text: string) =>
     ` ${normalizeSearchText(text)}`.includes(` ${prefix}`);
   const codeMatches = CURRENCIES.filter(({ code }) => hasWordWithPrefix(code));
+  const aliasMatches = CURRENCIES.filter(({ code }) =>
+    ALIASES_BY_CODE[code]?.some(hasWordWithPrefix),
+  );
   const nameMatches = CURRENCIES.filter(({ name }) => hasWordWithPrefix(name));
   const countryMatches = CURRENCIES.filter(({ countries }) => countries.some(hasWordWithPrefix));
-  return uniq([...codeMatches, ...nameMatches, ...countryMatches]);
+  return uniq([...codeMatches, ...aliasMatches, ...nameMatches, ...countryMatches]);
 }

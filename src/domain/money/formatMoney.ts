@@ -1,4 +1,4 @@
-import { getCurrency } from './currencies';
+import { getMinorUnitScale, getCurrency } from './currencies';
 
 const LAST_DIGIT_RUN = /\p{Nd}+(?=\P{Nd}*$)/u;
 
@@ -29,7 +29,7 @@ export function formatMoney(
   languageTag: string,
 ): string {
   const formatter = getFormatter('currency', currency, languageTag);
-  const scale = 10 ** getCurrency(currency).digits;
+  const scale = getMinorUnitScale(currency);
   const majorUnits = Number(BigInt(amountMinor) / BigInt(scale));
   const minorUnits = Number(BigInt(amountMinor) % BigInt(scale));
   if (minorUnits === 0) return formatter.format(majorUnits);
@@ -46,7 +46,7 @@ export function formatPriceInput(
   languageTag: string,
 ): string {
   if (priceMinor === null) return '';
-  const priceMajor = priceMinor / 10 ** getCurrency(currency).digits;
+  const priceMajor = priceMinor / getMinorUnitScale(currency);
   return getFormatter('decimal', currency, languageTag).format(priceMajor);
 }
 

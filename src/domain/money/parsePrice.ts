@@ -1,7 +1,7 @@
 import { UserFacingError } from '../errors';
 import { MAX_PRICE_MAJOR } from '../limits';
 import { normalizeNumerals } from '../numerals';
-import { getCurrency } from './currencies';
+import { getMinorUnitScale, getCurrency } from './currencies';
 import { isSignOfAnyCurrency, isSignOfCurrency } from './currencySigns';
 import { formatPriceInput } from './formatMoney';
 
@@ -28,7 +28,7 @@ function normalizePriceText(text: string): string {
 }
 
 function formatExample(currency: string, languageTag: string): string {
-  const priceMinor = EXAMPLE_PRICE_MAJOR * 10 ** getCurrency(currency).digits;
+  const priceMinor = EXAMPLE_PRICE_MAJOR * getMinorUnitScale(currency);
   return formatPriceInput(priceMinor, currency, languageTag);
 }
 
@@ -86,7 +86,7 @@ export function parsePrice(text: string, currency: string, languageTag: string):
   }
 
   const priceMinor = Number(integer.replace(/\D/g, '') + fraction.padEnd(digits, '0'));
-  if (priceMinor > MAX_PRICE_MAJOR * 10 ** digits) {
+  if (priceMinor > MAX_PRICE_MAJOR * getMinorUnitScale(currency)) {
     throw new UserFacingError(
       `The highest price is ${MAX_PRICE_MAJOR.toLocaleString(languageTag)}`,
     );

@@ -10,3 +10,8 @@ export function rescalePrice(priceMinor: number, fromCurrency: string, toCurrenc
     ? priceMinor * 10 ** addedDigits
     : Math.round(priceMinor / 10 ** -addedDigits);
 }
+
+export function isPriceRounded(priceMinor: number, fromCurrency: string, toCurrency: string) {
+  const rescaledPrice = rescalePrice(priceMinor, fromCurrency, toCurrency);
+  return rescalePrice(rescaledPrice, toCurrency, fromCurrency) !== priceMinor;
+}

@@ -29,6 +29,17 @@ describe('searchCurrencies', () => {
     expect(searchCodes(query)).toEqual([expectedCode]);
   });
 
+  it.each([
+    ['japanese yen', 'JPY'],
+    ['euros', 'EUR'],
+    ['dollars', 'USD'],
+    ['uk', 'GBP'],
+    ['£', 'GBP'],
+    ['korean won', 'KRW'],
+  ])('ranks the common name %j first as %s', (query, expectedCode) => {
+    expect(searchCodes(query)[0]).toBe(expectedCode);
+  });
+
   it('ranks a match by code above a match by name or country', () => {
     expect(searchCodes('mad')).toEqual(['MAD', 'MGA']);
   });
