@@ -15,8 +15,8 @@ export const DEFAULT_NOTES: Record<NoteKind, Note> = {
   text: { text: '', color: BOARD_TEXT_COLOR, fontSize: 36 },
 };
 
-/** Glyph widths do not scale exactly, so a line that just fits could wrap at another zoom. */
-const TEXT_WIDTH_MARGIN_FACTOR = 1.04;
+/** Android rounds font sizes up to whole pixels, so a line that just fits wraps at a low zoom. */
+const TEXT_WIDTH_MARGIN_FACTOR = 1.125;
 
 /** Sizes of laid-out text, padding included. */
 export interface NoteMeasurements {

@@ -33,7 +33,7 @@ describe('calculateNoteSize for a new sticky note', () => {
 describe('calculateNoteSize for a new text memo', () => {
   it.each([
     [3, 10],
-    [100, 104],
+    [100, 113],
     [9000, 640],
   ])('gives a text width of %i a width of %i', (textWidth, expectedWidth) => {
     const size = calculateNoteSize({ kind: 'text', text }, createMeasurements({ textWidth }));
@@ -53,7 +53,7 @@ describe('calculateNoteSize for an element of 200 × 100', () => {
   });
 
   it.each([
-    ['widens a memo whose text did not wrap', 190, 300, 312],
+    ['widens a memo whose text did not wrap', 190, 300, 338],
     ['keeps the width of a memo whose text wrapped', 250, 300, 200],
     ['keeps the width of a memo whose text is unchanged', 199, 199, 200],
     ['keeps the width of a memo whose longer text fits', 50, 100, 200],

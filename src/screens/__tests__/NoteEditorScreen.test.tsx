@@ -106,7 +106,7 @@ describe('a new text memo', () => {
     reportMeasurement('contentHeight', 55);
     await pressButton('Save');
 
-    expect(await loadSavedElements()).toMatchObject([{ kind: 'text', width: 208, height: 55 }]);
+    expect(await loadSavedElements()).toMatchObject([{ kind: 'text', width: 225, height: 55 }]);
   });
 
   it('saves the size set with the slider and its buttons', async () => {
