@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test|e2e|src\/(.*\/)?__tests__)\//;
+const DEVELOPMENT_MODULE_PATTERN = /^\/(bench|dev|test|e2e|src\/(.*\/)?__tests__)\//;
 
 function readModulePaths(platform) {
   const bundleDirectory = path.join('dist/_expo/static/js', platform);

@@ -85,7 +85,7 @@ test.describe('card menu', () => {
     await getButton(page, 'Rename').tap({ trial: true });
     const start = await measureCenter(getButton(page, 'Rename'));
 
-    await touch.drag(start, { x: start.x, y: start.y + 150 });
+    await touch.dragFinger(start, { x: start.x, y: start.y + 150 });
 
     await expect(page.getByRole('dialog')).toBeHidden();
   });

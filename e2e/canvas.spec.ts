@@ -27,15 +27,14 @@ async function expectBounds(element, { x, y, width, height }) {
 }
 
 async function dragLocator(touch, locator, offset = OFFSET, options = {}) {
-  await expect(locator).toHaveCSS('opacity', '1');
   const center = await measureCenter(locator);
-  await touch.drag(center, addPoints(center, offset), options);
+  await touch.dragFinger(center, addPoints(center, offset), options);
 }
 
 /** Doubles the zoom, with the first finger starting at `start`. */
 function pinchOutward(touch, start) {
   const getPoint = (offsetX) => addPoints(start, { x: offsetX, y: 0 });
-  return touch.pinch(
+  return touch.pinchFingers(
     { from: getPoint(0), to: getPoint(-40) },
     { from: getPoint(80), to: getPoint(120) },
     { secondFingerDelayMs: 40 },
@@ -65,7 +64,7 @@ for (const [kind, addElement] of Object.entries(ADD_STEPS)) {
     const center = await measureCenter(element);
     const handle = await measureCenter(page.getByTestId('handle-rotate'));
 
-    await touch.drag(handle, rotatePoint(handle, 88, center));
+    await touch.dragFinger(handle, rotatePoint(handle, 88, center));
     await getButton(page, 'Lock').tap();
     await dragLocator(touch, element);
 
@@ -100,7 +99,7 @@ test.describe('with one sticky note', () => {
 
   test('Undo moves the note back after it was deselected', async ({ page, touch }) => {
     await dragLocator(touch, note);
-    await touch.tap(addPoints(bounds, { x: -60, y: -100 }));
+    await touch.tapPoint(addPoints(bounds, { x: -60, y: -100 }));
     await expect(getButton(page, 'Copy')).toBeHidden();
 
     await getButton(page, 'Undo').tap();
@@ -138,12 +137,13 @@ test.describe('with one sticky note', () => {
 
     await pinchOutward(touch, await measureCenter(note));
 
+    await expect(getZoomButton(page)).toHaveText('100%');
     expect((await measureBounds(handle)).width).toBeCloseTo(width);
   });
 
   test('the viewport is restored after a relaunch', async ({ page, touch }) => {
     const start = addPoints(bounds, { x: -60, y: -100 });
-    await touch.drag(start, addPoints(start, OFFSET));
+    await touch.dragFinger(start, addPoints(start, OFFSET));
 
     await relaunchApp(page);
 

@@ -107,7 +107,7 @@ test.describe('a board with a floor plan', () => {
     await expect(floorplan).toHaveText("Image can't be found");
     const { x, width } = await measureBounds(floorplan);
 
-    await touch.tap(await measureCenter(floorplan));
+    await touch.tapPoint(await measureCenter(floorplan));
     await pickFile(getButton(page, 'Replace'), await drawImage(page, replacementSize));
 
     expect(await readPlanSize(page)).toEqual(replacementSize);
@@ -128,4 +128,16 @@ test.describe('a board with a floor plan', () => {
       .poll(() => readQuadrantColors(page.getByTestId('stored-thumbnail')))
       .toEqual(QUADRANT_COLORS);
   });
+});
+
+test('a locked plan is still locked after a relaunch', async ({ page, touch }) => {
+  const floorplan = await addFloorplan(page, await drawImage(page, PLAN_SIZE));
+  await getButton(page, 'Lock').tap();
+
+  await relaunchApp(page);
+  await touch.tapPoint(await measureCenter(floorplan));
+
+  await expect(page.getByTestId('lock-badge')).toBeVisible();
+  await expect(getButton(page, 'Unlock')).toBeEnabled();
+  await expect(getButton(page, 'Delete')).toBeDisabled();
 });

@@ -45,7 +45,7 @@ test('widens a text memo to keep one line at the largest size', async ({ page, t
   const originalBounds = await measureBounds(memo);
 
   await getButton(page, 'Edit').tap();
-  await touch.drag(
+  await touch.dragFinger(
     await measureCenter(page.getByRole('slider', { name: 'Text size' })),
     await measureCenter(getButton(page, 'Larger text')),
   );

@@ -1,8 +1,9 @@
+import { openApp } from './support/steps';
 import { expect, test } from './support/test';
 
 test('adds the sample board once across reloads', async ({ page }) => {
   const boardName = page.getByText('Garden flat', { exact: true });
-  await page.goto('/?sampleBoard=1');
+  await openApp(page, { sampleBoard: '1' });
   await expect(boardName).toBeVisible();
 
   await page.reload();

@@ -1,9 +1,9 @@
 import type { ActionContext, BoardAction } from '@/domain/actions/types';
+import { createDocument } from '@/domain/document';
 import { applyPatch } from '@/domain/patch';
 import type {
   Board,
   BoardDocument,
-  BoardElement,
   FloorplanElement,
   ItemElement,
   Label,
@@ -84,15 +84,7 @@ export function createNoteElement(overrides: Partial<NoteElement> = {}): NoteEle
   return { ...createElementBase(), kind: 'note', note, ...overrides };
 }
 
-export function createDocument(
-  elements: readonly BoardElement[] = [],
-  labels: readonly Label[] = [],
-): BoardDocument {
-  return {
-    elements: new Map(elements.map((element) => [element.id, element])),
-    labels: new Map(labels.map((label) => [label.id, label])),
-  };
-}
+export { createDocument };
 
 export function createActionContext(
   document: BoardDocument,

@@ -13,13 +13,12 @@ import { createSampleDocument } from './sampleDocument';
 
 const SAMPLE_BOARD_ID = 'sample-board';
 
-/** Approximate, in points. The editor measures these only after the board has been stored. */
-const HEADER_HEIGHT = 60;
+/** Approximate, in points. The editor measures it only after the board has been stored. */
 const TOOLBAR_THICKNESS = 100;
 
 function estimateVisibleArea(): Rect {
   const { width, height } = Dimensions.get('window');
-  const canvas = { x: 0, y: 0, width, height: height - HEADER_HEIGHT };
+  const canvas = { x: 0, y: 0, width, height: height - layout.headerHeight };
   return width >= layout.minWideWindowWidth
     ? { ...canvas, width: canvas.width - TOOLBAR_THICKNESS }
     : { ...canvas, height: canvas.height - TOOLBAR_THICKNESS };

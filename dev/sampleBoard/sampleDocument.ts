@@ -1,5 +1,6 @@
 import { kebabCase } from 'es-toolkit';
 
+import { createDocument } from '@/domain/document';
 import { createRectAround, RELATIVE_CORNERS } from '@/domain/geometry/frame';
 import type { BoardDocument, BoardElement, ImageFile, Product } from '@/domain/records';
 import { SYMBOLS } from '@/domain/symbols';
@@ -63,8 +64,5 @@ export function createSampleDocument(image: ImageFile, now: number): BoardDocume
     order,
   }));
 
-  return {
-    elements: new Map(elements.map((element) => [element.id, element])),
-    labels: new Map(labels.map((label) => [label.id, label])),
-  };
+  return createDocument(elements, labels);
 }

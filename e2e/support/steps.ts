@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getCenter } from '@/domain/geometry/frame';
 import type { Point, Rect } from '@/domain/geometry/types';
 import type { ElementKind } from '@/domain/records';
 
@@ -25,8 +26,7 @@ export async function measureBounds(locator: Locator): Promise<Rect> {
 }
 
 export async function measureCenter(locator: Locator): Promise<Point> {
-  const { x, y, width, height } = await measureBounds(locator);
-  return { x: x + width / 2, y: y + height / 2 };
+  return getCenter(await measureBounds(locator));
 }
 
 /** Loads the preview. `switches` become the URL parameters that the dev entry point reads. */

@@ -20,19 +20,19 @@ function interpolatePath({ from, to }: FingerPath, progress: number): Point {
 export class TouchDriver {
   constructor(private readonly session: CDPSession) {}
 
-  async tap(point: Point) {
+  async tapPoint(point: Point) {
     await this.dispatchEvent('touchStart', [point]);
     await this.dispatchEvent('touchEnd', []);
   }
 
-  /** With `isCancelled`, the system takes the touch away instead of the finger lifting. */
-  async drag(from: Point, to: Point, { isCancelled = false } = {}) {
+  /** With `isCancelled`, sends `touchCancel` instead of `touchEnd`. */
+  async dragFinger(from: Point, to: Point, { isCancelled = false } = {}) {
     await this.dispatchEvent('touchStart', [from]);
     await this.moveFingers([{ from, to }]);
     await this.dispatchEvent(isCancelled ? 'touchCancel' : 'touchEnd', []);
   }
 
-  async pinch(first: FingerPath, second: FingerPath, { secondFingerDelayMs = 0 } = {}) {
+  async pinchFingers(first: FingerPath, second: FingerPath, { secondFingerDelayMs = 0 } = {}) {
     await this.dispatchEvent('touchStart', [first.from]);
     await setTimeout(secondFingerDelayMs);
     await this.dispatchEvent('touchStart', [first.from, second.from]);

@@ -1,8 +1,9 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useTransition } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useTransition } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { showErrorToast, showToast } from '@/services/toasts';
 import { requireSavedChangesAtom, saveStatusAtom } from '@/store/saveQueue';
 import { createThemedStyles, layout, spacing } from '@/theme';
@@ -19,10 +20,7 @@ export function NotSavedBanner() {
   const isVisible = useAtomValue(saveStatusAtom) === 'failed';
   const requireSavedChanges = useSetAtom(requireSavedChangesAtom);
   const [isRetrying, startRetry] = useTransition();
-
-  useEffect(() => {
-    if (isVisible) AccessibilityInfo.announceForAccessibility(TITLE);
-  }, [isVisible]);
+  useAnnouncement(isVisible ? TITLE : undefined);
 
   async function retrySave() {
     try {

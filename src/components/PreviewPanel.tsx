@@ -15,7 +15,7 @@ interface PreviewPanelProps {
   children: (width: number) => ReactNode;
 }
 
-/** A piece of the board inside a form, on which the element being edited is drawn. */
+/** A canvas-styled panel inside a form, on which the element being edited is drawn. */
 export function PreviewPanel({ label, minHeight, children }: PreviewPanelProps) {
   const styles = useStyles();
   const viewport = useSharedValue(INITIAL_VIEWPORT);

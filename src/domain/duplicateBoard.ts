@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 
+import { createDocument } from './document';
 import { MAX_BOARD_NAME_LENGTH } from './limits';
 import { createNewBoard } from './newBoard';
 import type { Board, BoardDocument, BoardElement } from './records';
@@ -34,10 +35,7 @@ function duplicateDocument(document: BoardDocument, createId: () => string): Boa
     duplicateElement(element, getNewId),
   );
   const labels = [...document.labels].map(([id, label]) => ({ ...label, id: getNewId(id) }));
-  return {
-    elements: new Map(elements.map((element) => [element.id, element])),
-    labels: new Map(labels.map((label) => [label.id, label])),
-  };
+  return createDocument(elements, labels);
 }
 
 /**

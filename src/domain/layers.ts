@@ -43,14 +43,14 @@ export function insertLayer(
 ): BoardElement[] {
   const lowerLayers = layers.slice(0, index).reverse();
   const upperLayers = layers.slice(index);
-  const [below] = lowerLayers;
-  const [above] = upperLayers;
-  if (!above) return [{ ...element, z: below ? below.z + Z_GAP : 0 }];
-  if (!below) return [{ ...element, z: above.z - Z_GAP }];
+  const [lowerNeighbor] = lowerLayers;
+  const [upperNeighbor] = upperLayers;
+  if (!upperNeighbor) return [{ ...element, z: lowerNeighbor ? lowerNeighbor.z + Z_GAP : 0 }];
+  if (!lowerNeighbor) return [{ ...element, z: upperNeighbor.z - Z_GAP }];
 
-  const raisedLayers = shiftNeighbors(upperLayers, below.z + 1, 1);
-  const loweredLayers = shiftNeighbors(lowerLayers, above.z - 1, -1);
+  const raisedLayers = shiftNeighbors(upperLayers, lowerNeighbor.z + 1, 1);
+  const loweredLayers = shiftNeighbors(lowerLayers, upperNeighbor.z - 1, -1);
   return raisedLayers.length <= loweredLayers.length
-    ? [{ ...element, z: below.z + 1 }, ...raisedLayers]
-    : [{ ...element, z: above.z - 1 }, ...loweredLayers];
+    ? [{ ...element, z: lowerNeighbor.z + 1 }, ...raisedLayers]
+    : [{ ...element, z: upperNeighbor.z - 1 }, ...loweredLayers];
 }

@@ -11,7 +11,7 @@ import {
 } from '@/store/saveQueue';
 
 const SAVE_DEBOUNCE_MS = 500;
-/** Retry n waits n steps. Together they outlast the toast, which is gone before the banner shows. */
+/** Retry n waits n steps, unless a new edit starts a write sooner. */
 const RETRY_BACKOFF_STEP_MS = 1000;
 
 /** Decides when the save queue is flushed. Mount it once, above the screens. */

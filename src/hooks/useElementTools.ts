@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'jotai';
 import { useState } from 'react';
 
-import { checkElementCapacity } from '@/domain/actions/addElement';
+import { BOARD_FULL_MESSAGE, isBoardFull } from '@/domain/actions/addElement';
 import type { BoardElement, ElementKind, RoomShape } from '@/domain/records';
+import { showToast } from '@/services/toasts';
+import { documentAtom } from '@/store/openBoard';
 
-import { useCommitAction } from './useCommitAction';
 import type { useFloorplanImport } from './useFloorplanImport';
 import { useRoomDrawing } from './useRoomDrawing';
 
@@ -14,7 +16,7 @@ export function useElementTools({
   replaceFloorplan,
 }: ReturnType<typeof useFloorplanImport>) {
   const navigation = useNavigation();
-  const commitAction = useCommitAction();
+  const store = useStore();
   const { addRoom, editRoom } = useRoomDrawing();
   const [isChoosingShape, setIsChoosingShape] = useState(false);
 
@@ -24,8 +26,8 @@ export function useElementTools({
   }
 
   function startAdding(kind: ElementKind) {
-    if (!commitAction(checkElementCapacity)) return;
-    if (kind === 'floorplan') void importFloorplan();
+    if (isBoardFull(store.get(documentAtom))) showToast(BOARD_FULL_MESSAGE);
+    else if (kind === 'floorplan') void importFloorplan();
     else if (kind === 'room') setIsChoosingShape(true);
     else openForm(kind);
   }

@@ -18,7 +18,8 @@ export function useExclusiveTask<Args extends unknown[], Result>(
     if (isRunningRef.current) return null;
 
     updateIsRunning(true);
-    return Promise.resolve(task(...args)).finally(() => updateIsRunning(false));
+    const startTask = async () => task(...args);
+    return startTask().finally(() => updateIsRunning(false));
   }
 
   return { runTask, isRunning };

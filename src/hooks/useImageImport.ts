@@ -51,7 +51,7 @@ export function useImageImport() {
     return null;
   }
 
-  const { runTask, isRunning } = useExclusiveTask(async (source: ImageSource) => {
+  const { runTask } = useExclusiveTask(async (source: ImageSource) => {
     const image = await runImport(source).catch((error: unknown) => {
       showErrorToast(error, "Couldn't add the image. Try again.");
       return null;
@@ -62,7 +62,6 @@ export function useImageImport() {
 
   return {
     importImage: runTask,
-    isImporting: isRunning,
     isProcessing,
     deniedSource,
     dismissDenial,

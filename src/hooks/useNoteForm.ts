@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useAtomValue } from 'jotai';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { addNote, findNote, updateNote } from '@/domain/actions/note';
+import { addNote, findNote, editNote } from '@/domain/actions/note';
 import type { Size } from '@/domain/geometry/types';
 import { DEFAULT_NOTES } from '@/domain/noteLayout';
 import type { Note, NoteElement } from '@/domain/records';
@@ -28,7 +28,7 @@ export function useNoteForm(kind: NoteElement['kind'], elementId?: string) {
   const createSaveHandler = (size: Size) =>
     handleSubmit((note) =>
       commitAndClose(
-        element ? updateNote(element.id, note, size) : addNote(kind, note, size, center),
+        element ? editNote(element.id, note, size) : addNote(kind, note, size, center),
       ),
     );
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useState } from 'react';
@@ -9,11 +8,12 @@ import type { RoomFormValues } from '@/domain/schemas/room';
 import { documentAtom } from '@/store/openBoard';
 import { drawingVerticesAtom, roomDraftAtom } from '@/store/roomDraft';
 
+import { useCloseScreen } from './useCloseScreen';
 import { useCommitAndClose } from './useCommitAndClose';
 
 /** Gives the Room editor the draft that it opened with, and the two ways to leave with its values. */
 export function useRoomDraft() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const commitAndClose = useCommitAndClose();
   const document = useAtomValue(documentAtom);
   const setDrawingVertices = useSetAtom(drawingVerticesAtom);
@@ -32,7 +32,7 @@ export function useRoomDraft() {
     adjustOnBoard: (values: RoomFormValues) => {
       setSharedDraft({ ...draft, ...values });
       setDrawingVertices(values.vertices);
-      navigation.goBack();
+      closeScreen();
     },
   };
 }

@@ -8,18 +8,17 @@ import { CurrencyList } from '@/components/settings/CurrencyList';
 import { SearchField } from '@/components/settings/SearchField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useCurrencyChange } from '@/hooks/useCurrencyChange';
-import type { ScreenProps } from '@/navigation/types';
 import { settingsAtom } from '@/store/settings';
 import { contentColumn, spacing } from '@/theme';
 
-export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>) {
+export function CurrencyScreen() {
   const { currency } = useAtomValue(settingsAtom);
   const [query, setQuery] = useState('');
-  const { pendingChange, selectCurrency, confirmChange, cancelChange } = useCurrencyChange(() => {
-    // The user may have left while the change was being stored.
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const closeScreen = useCloseScreen();
+  const { pendingChange, selectCurrency, confirmChange, cancelChange } =
+    useCurrencyChange(closeScreen);
 
   return (
     <Screen>

@@ -4,18 +4,20 @@ import { BoardEditor } from '@/components/editor/BoardEditor';
 import { EditorHeader } from '@/components/editor/EditorHeader';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useBoardSession } from '@/hooks/useBoardSession';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { ScreenProps } from '@/navigation/types';
 import { boardColors } from '@/theme';
 
-export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
+export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   const { boardName, status, retryLoad } = useBoardSession(route.params.boardId);
+  const closeScreen = useCloseScreen();
 
   if (status === 'ready') return <BoardEditor boardName={boardName} />;
 
   if (status === 'loading') {
     return (
       <>
-        <EditorHeader title={boardName} subtitle="Opening…" onBack={() => navigation.goBack()} />
+        <EditorHeader title={boardName} subtitle="Opening…" onBack={closeScreen} />
         <ActivityIndicator
           aria-label="Opening board"
           size="large"
@@ -31,7 +33,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
       title="Couldn't open this board"
       message="Nothing has been changed or removed. Try again in a moment."
       onRetry={retryLoad}
-      onBack={() => navigation.goBack()}
+      onBack={closeScreen}
     />
   );
 }

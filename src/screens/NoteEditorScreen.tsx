@@ -14,7 +14,7 @@ import { calculateNoteSize } from '@/domain/noteLayout';
 import { useNoteForm } from '@/hooks/useNoteForm';
 import type { ScreenProps } from '@/navigation/types';
 
-const WORDING = {
+const STRINGS_BY_KIND = {
   note: { name: 'note', placeholder: 'A size, a colour or a question to come back to' },
   text: { name: 'text', placeholder: 'A heading or a measurement' },
 };
@@ -30,7 +30,7 @@ function getPreviewText(text: string): string {
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
   const { kind, elementId } = route.params;
-  const { name, placeholder } = WORDING[kind];
+  const { name, placeholder } = STRINGS_BY_KIND[kind];
   const { element, control, isDirty, note, createSaveHandler } = useNoteForm(kind, elementId);
   const previewNote = { ...note, text: getPreviewText(note.text) || `Your ${name}` };
   const [measurements, setMeasurements] = useState(INITIAL_MEASUREMENTS);

@@ -23,6 +23,7 @@ export function showProgressToast(message: string): void {
 export function showErrorToast(error: unknown, fallbackMessage: string): void {
   const isUserFacing = error instanceof UserFacingError;
   if (!isUserFacing) console.error(fallbackMessage, error);
+  else if (error.cause !== undefined) console.warn(error.message, error.cause);
 
   const message = isUserFacing ? error.message : fallbackMessage;
   toast.error(message, { id: TOAST_ID, duration: ERROR_DURATION_MS });

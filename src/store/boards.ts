@@ -2,7 +2,6 @@ import { orderBy } from 'es-toolkit';
 import { atom, type Getter } from 'jotai';
 
 import { duplicateBoard } from '@/domain/duplicateBoard';
-import { UserFacingError } from '@/domain/errors';
 import { createNewBoard } from '@/domain/newBoard';
 import { applyPatch, EMPTY_DOCUMENT } from '@/domain/patch';
 import type { Board, BoardDocument } from '@/domain/records';
@@ -41,13 +40,13 @@ export const refreshBoardsAtom = atom(null, async (get, set) => {
 export const loadBoardAtom = atom(
   null,
   async (get, _set, boardId: string): Promise<LoadedBoard> => {
-    const stored = await get(repositoryAtom).loadBoard(boardId);
-    if (!stored) throw new UserFacingError('This board no longer exists.');
+    const storedBoard = await get(repositoryAtom).loadBoard(boardId);
+    if (!storedBoard) throw new Error(`No board has boardId "${boardId}"`);
     const edit = get(pendingEditsAtom)[boardId];
-    const viewport = get(pendingViewportsAtom)[boardId] ?? stored.board.viewport;
+    const viewport = get(pendingViewportsAtom)[boardId] ?? storedBoard.board.viewport;
     return {
-      board: { ...includePendingEdit(get, stored.board), viewport },
-      document: edit ? applyPatch(stored.document, edit.patch) : stored.document,
+      board: { ...includePendingEdit(get, storedBoard.board), viewport },
+      document: edit ? applyPatch(storedBoard.document, edit.patch) : storedBoard.document,
     };
   },
 );

@@ -30,7 +30,7 @@ function listPathsInMemory(get: Getter) {
 /**
  * Never rejects, and deletes nothing if the references cannot be read. The order prevents races.
  * Files are listed first, and each is retained before it is created. Memory is then read in the
- * tick that queues the query, so a reference on its way to the database is found in one of the two.
+ * tick that queues the query, so a reference in a pending write is found in one of the two.
  */
 export const deleteUnreferencedImagesAtom = atom(null, async (get) => {
   try {

@@ -9,7 +9,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { BoardCard } from './BoardCard';
 
-/** A card that only passes by during a fling does not count as visible. */
+/** A card that is on screen only briefly, during a fling, does not count as visible. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
 
 interface BoardGridProps {

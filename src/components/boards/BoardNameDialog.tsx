@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { boardSchema } from '@/domain/schemas/board';
@@ -30,10 +31,13 @@ export function BoardNameDialog({ isVisible, title, ...formProps }: BoardNameDia
 }
 
 function BoardNameForm({ initialName, submitLabel, onSubmit, onClose }: BoardNameFormProps) {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { name: initialName },
     resolver: yupResolver(boardSchema),
   });
+
+  // On iOS, `autoFocus` ignores `selectTextOnFocus`.
+  useEffect(() => setFocus('name'), [setFocus]);
 
   const { runTask: submitForm, isRunning: isSubmitting } = useExclusiveTask(
     handleSubmit(async ({ name }) => {
@@ -48,7 +52,6 @@ function BoardNameForm({ initialName, submitLabel, onSubmit, onClose }: BoardNam
         name="name"
         label="Board name"
         placeholder="e.g. New house"
-        autoFocus
         selectTextOnFocus
         autoComplete="off"
         returnKeyType="done"

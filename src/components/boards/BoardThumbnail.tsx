@@ -23,11 +23,11 @@ function RevisionThumbnail({ board, size }: BoardThumbnailProps) {
   const { fileStore } = useServices();
   const uri = board.thumbnailPath === null ? null : fileStore.findFileUri(board.thumbnailPath);
   // The drawing stays until its capture has loaded over it, so that the card does not flicker.
-  const [isDrawn, setIsDrawn] = useState(uri === null);
+  const [shouldDrawPreview, setShouldDrawPreview] = useState(uri === null);
 
   return (
     <View style={size}>
-      {isDrawn && <DrawnThumbnail boardId={board.id} size={size} />}
+      {shouldDrawPreview && <DrawnThumbnail boardId={board.id} size={size} />}
       {uri !== null && (
         <Image
           testID="stored-thumbnail"
@@ -35,8 +35,8 @@ function RevisionThumbnail({ board, size }: BoardThumbnailProps) {
           contentFit="contain"
           cachePolicy="memory"
           alt=""
-          onLoad={() => setIsDrawn(false)}
-          onError={() => setIsDrawn(true)}
+          onLoad={() => setShouldDrawPreview(false)}
+          onError={() => setShouldDrawPreview(true)}
           style={StyleSheet.absoluteFill}
         />
       )}

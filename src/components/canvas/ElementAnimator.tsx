@@ -20,7 +20,7 @@ interface ElementAnimatorProps {
 
 /**
  * Creates an element's animated style. It is a component so that only elements that have been
- * selected pay for the hook. It then stays mounted: on a phone, Reanimated keeps a view's last
+ * selected call the hook. It then stays mounted: on a phone, Reanimated keeps a view's last
  * animated transform in force over any later static one.
  */
 export function ElementAnimator({

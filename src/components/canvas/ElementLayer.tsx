@@ -20,7 +20,7 @@ export function ElementLayer({ selection }: Pick<CanvasValues, 'selection'>) {
   const adjustedRoomId = useAtomValue(adjustedRoomIdAtom);
   const { width, height, scale } = useWindowDimensions();
   const handleAccessibilityAction = useElementAccessibility();
-  // The draft stands in for a room while its vertices are being adjusted.
+  // The draft replaces a room while its vertices are being adjusted.
   const elements = layers.filter(({ id }) => id !== adjustedRoomId);
   const display = { viewport, width, height, pixelRatio: scale };
   const { layoutScale, details } = calculateLevelOfDetail(elements, display);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatItemCount } from '@/domain/cart';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCartSummary } from '@/hooks/useCartSummary';
 import { contentColumn, createThemedStyles, layout, radius, spacing } from '@/theme';
 
@@ -17,10 +18,11 @@ export function CartTotal() {
   const insets = useSafeAreaInsets();
   const { itemCount, includedItemCount, formattedTotal } = useCartSummary();
   const isLongTotal = formattedTotal.length > MAX_FULL_SIZE_LENGTH;
+  useAnnouncement(`Grand total ${formattedTotal}`);
 
   return (
     <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-      <View accessible aria-live="polite" style={styles.summary}>
+      <View accessible style={styles.summary}>
         <View>
           <Text variant="button" maxFontSizeMultiplier={layout.maxBarFontScale}>
             Grand total

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCanvasValues } from '@/hooks/canvas/useCanvasValues';
 import { useFitViewport } from '@/hooks/canvas/useFitViewport';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useElementTools } from '@/hooks/useElementTools';
 import { useFloorplanImport } from '@/hooks/useFloorplanImport';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
@@ -33,9 +34,10 @@ const MIN_FULL_RAIL_WINDOW_HEIGHT = 700;
 /** Lays out the canvas and the toolbars of the open board. */
 export function BoardEditor({ boardName }: { boardName: string }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { right, bottom } = useSafeAreaInsets();
   const hasRail = useIsWideLayout();
-  const isShort = useWindowDimensions().height < MIN_FULL_RAIL_WINDOW_HEIGHT;
+  const isCompactHeight = useWindowDimensions().height < MIN_FULL_RAIL_WINDOW_HEIGHT;
   const isBoardEmpty = useAtomValue(isBoardEmptyAtom);
   const isDrawing = useAtomValue(isDrawingAtom);
   const canvasValues = useCanvasValues();
@@ -53,13 +55,15 @@ export function BoardEditor({ boardName }: { boardName: string }) {
       <EditorHeader
         title={boardName}
         subtitle={isDrawing ? 'Drawing a room' : <BoardSummary />}
-        onBack={isDrawing ? cancelDrawing : () => navigation.goBack()}
+        onBack={isDrawing ? cancelDrawing : closeScreen}
       >
-        {hasRail && isShort && !isDrawing && <HistoryButtons position="header" />}
+        {hasRail && isCompactHeight && !isDrawing && <HistoryButtons position="header" />}
         <ZoomButton onPress={fitContent} />
       </EditorHeader>
       <View style={styles.body}>
-        {hasRail && <ToolbarRail {...toolHandlers} isCompact={isShort} disabled={isDrawing} />}
+        {hasRail && (
+          <ToolbarRail {...toolHandlers} isCompact={isCompactHeight} disabled={isDrawing} />
+        )}
         <View style={styles.fill}>
           <Canvas values={canvasValues} />
           <View style={[styles.controls, hasRail && { right, bottom }]}>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_VERTEX_COUNT } from '@/domain/limits';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useRoomDrawing } from '@/hooks/useRoomDrawing';
 import {
@@ -35,23 +36,25 @@ function formatHint(vertexCount: number): string {
 
 export function DrawingPanel() {
   const styles = useStyles();
-  const isWide = useIsWideLayout();
+  const isWideLayout = useIsWideLayout();
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const vertexCount = useAtomValue(drawingVerticesAtom)?.length ?? 0;
   const canUndoStep = useAtomValue(canUndoDrawingStepAtom);
   const undoStep = useSetAtom(undoDrawingStepAtom);
   const { finishDrawing, cancelDrawing } = useRoomDrawing();
   useAndroidBack(useIsFocused(), cancelDrawing);
+  useAnnouncement(formatHint(vertexCount));
 
   return (
-    <View style={isWide ? styles.floatingPanel : [styles.sheet, { paddingBottom: bottomInset }]}>
-      <View style={[styles.row, isWide && styles.flexible]}>
+    <View
+      style={isWideLayout ? styles.floatingPanel : [styles.sheet, { paddingBottom: bottomInset }]}
+    >
+      <View style={[styles.row, isWideLayout && styles.flexible]}>
         <View style={styles.flexible}>
           <Text role="heading" variant="heading" maxFontSizeMultiplier={layout.maxBarFontScale}>
             Tap each corner
           </Text>
           <Text
-            aria-live="polite"
             variant="caption"
             color="textSecondary"
             maxFontSizeMultiplier={layout.maxBarFontScale}
@@ -72,14 +75,14 @@ export function DrawingPanel() {
           label="Cancel"
           variant="secondary"
           onPress={cancelDrawing}
-          style={!isWide && styles.flexible}
+          style={!isWideLayout && styles.flexible}
         />
         <Button
           label="Done"
           icon={Check}
           disabled={vertexCount < MIN_VERTEX_COUNT}
           onPress={finishDrawing}
-          style={!isWide && styles.flexible}
+          style={!isWideLayout && styles.flexible}
         />
       </View>
     </View>

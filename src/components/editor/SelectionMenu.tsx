@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import Copy from 'lucide-react-native/icons/copy';
 import Images from 'lucide-react-native/icons/images';
@@ -18,7 +18,12 @@ import {
 import type { BoardElement } from '@/domain/records';
 import { useCommitAction } from '@/hooks/useCommitAction';
 import { triggerImpactHaptic } from '@/services/haptics';
-import { canBringForwardAtom, canSendBackwardAtom, selectedElementAtom } from '@/store/selection';
+import {
+  canBringForwardAtom,
+  canSendBackwardAtom,
+  lockedDragAtom,
+  selectedElementAtom,
+} from '@/store/selection';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 import { ToolButton } from './ToolButton';
@@ -31,6 +36,7 @@ export function SelectionMenu({ onEdit }: { onEdit: (element: BoardElement) => v
   const element = useAtomValue(selectedElementAtom);
   const canBringForward = useAtomValue(canBringForwardAtom);
   const canSendBackward = useAtomValue(canSendBackwardAtom);
+  const setLockedDrag = useSetAtom(lockedDragAtom);
   const commitAction = useCommitAction();
   if (!element) return <View style={styles.slot} />;
 
@@ -38,6 +44,7 @@ export function SelectionMenu({ onEdit }: { onEdit: (element: BoardElement) => v
   const isFloorplan = kind === 'floorplan';
 
   function toggleLock() {
+    setLockedDrag(null);
     commitAction(setElementLocked(id, !locked));
     triggerImpactHaptic();
   }

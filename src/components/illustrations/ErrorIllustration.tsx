@@ -3,8 +3,8 @@ import { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from '@/theme';
 
 import { traceRect } from '../symbols/paths';
+import { ILLUSTRATION_COLORS } from './colors';
 import { IllustrationFrame, type IllustrationProps } from './IllustrationFrame';
-import { INKS } from './inks';
 import { Paper } from './Paper';
 import { SceneSymbol } from './SceneSymbol';
 import { Walls } from './Walls';
@@ -20,7 +20,7 @@ export function ErrorIllustration({ width }: IllustrationProps) {
         <Walls path="M92 45 H63 V153 H193 V140 M193 110 V45 H136" />
         <Path
           d="M92 43.5 H136 M92 46.5 H136 M193 140 H163 A30 30 0 0 1 193 110"
-          stroke={INKS.outline}
+          stroke={ILLUSTRATION_COLORS.outline}
         />
         <SceneSymbol symbolId="armchair" centerX={83} centerY={134} width={31} degrees={-90} />
         <SceneSymbol symbolId="sofa" centerX={121} centerY={111} width={76} degrees={36} />

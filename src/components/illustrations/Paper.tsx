@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { PALETTE } from '../symbols/palette';
-import { INKS } from './inks';
+import { ILLUSTRATION_COLORS } from './colors';
 
 /** Overlapping translucent strokes give a soft shadow without the bitmap that a filter needs. */
 const SHADOW_STROKE_WIDTHS = [2, 4, 6, 8, 10];
@@ -20,7 +20,7 @@ export function Paper({ path, color = PALETTE.white }: PaperProps) {
           key={strokeWidth}
           d={path}
           transform="translate(0 2)"
-          stroke={INKS.outline}
+          stroke={ILLUSTRATION_COLORS.outline}
           strokeOpacity={0.025}
           strokeWidth={strokeWidth}
         />

@@ -2,8 +2,8 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { PALETTE } from '../symbols/palette';
 import { traceRect } from '../symbols/paths';
+import { ILLUSTRATION_COLORS } from './colors';
 import { IllustrationFrame, type IllustrationProps } from './IllustrationFrame';
-import { INKS } from './inks';
 import { Paper } from './Paper';
 import { SceneSymbol } from './SceneSymbol';
 
@@ -26,7 +26,7 @@ export function SearchIllustration({ width }: IllustrationProps) {
           </G>
         ))}
       </G>
-      <G transform="translate(168 110) rotate(-42)" stroke={INKS.outline}>
+      <G transform="translate(168 110) rotate(-42)" stroke={ILLUSTRATION_COLORS.outline}>
         <Path d={traceRect(-3.5, 34, 7, 12)} fill={PALETTE.woodDark} />
         <Path d={traceRect(-6.5, 44, 13, 36, 3, 6.5)} fill={PALETTE.clayDark} />
         <Circle r={36} fill={PALETTE.wood} />

@@ -1,7 +1,9 @@
 import { Path } from 'react-native-svg';
 
-import { INKS } from './inks';
+import { ILLUSTRATION_COLORS } from './colors';
 
 export function Walls({ path }: { path: string }) {
-  return <Path d={path} stroke={INKS.outline} strokeWidth={4} strokeLinecap="butt" />;
+  return (
+    <Path d={path} stroke={ILLUSTRATION_COLORS.outline} strokeWidth={4} strokeLinecap="butt" />
+  );
 }

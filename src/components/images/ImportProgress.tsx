@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, radius, spacing, useTheme } from '@/theme';
 
 import { Text } from '../ui/Text';
@@ -11,10 +11,7 @@ const TITLE = 'Adding your image';
 export function ImportProgress() {
   const { colors } = useTheme();
   const styles = useStyles();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(TITLE);
-  }, []);
+  useAnnouncement(TITLE);
 
   return (
     <View style={styles.overlay}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getLinkHost } from '@/domain/product/link';
 import { useServices } from '@/hooks/useServices';
-import { showErrorToast } from '@/services/toasts';
+import { reportFailure } from '@/services/toasts';
 import { spacing } from '@/theme';
 
 import { Card } from '../ui/Card';
@@ -16,7 +16,7 @@ export function ProductLink({ url }: { url: string }) {
   const host = getLinkHost(url);
 
   function handlePress() {
-    openLink(url).catch((error: unknown) => showErrorToast(error, "Couldn't open the link"));
+    void reportFailure(openLink(url), "Couldn't open the link");
   }
 
   return (

@@ -23,7 +23,7 @@ const NAME_SUGGESTIONS = [
 ];
 
 export function RoomNameField({ control }: { control: Control<RoomFormValues> }) {
-  const isWide = useIsWideLayout();
+  const isWideLayout = useIsWideLayout();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -55,7 +55,7 @@ export function RoomNameField({ control }: { control: Control<RoomFormValues> })
         error={error?.message}
         onChangeText={onChange}
       />
-      {isWide ? (
+      {isWideLayout ? (
         <View style={styles.wrappingRow}>{chips}</View>
       ) : (
         <ScrollView

@@ -7,7 +7,7 @@ import { boardColors } from '@/theme';
 const [PEACH, SKY, SAGE] = ROOM_COLORS;
 
 /** Each wall path leaves a gap, which `opening` spans with a door or with the unfinished edge. */
-const PICTURES = {
+const SHAPE_PATHS = {
   rect: { fill: PEACH.hex, walls: 'M29 73H17V27H83V73H45', opening: 'M29 73V57A16 16 0 0 1 45 73' },
   lshape: {
     fill: SKY.hex,
@@ -28,7 +28,7 @@ const POLYGON_HANDLES = [
 
 /** Fills its square parent. */
 export function RoomShapePicture({ shape }: { shape: RoomShape }) {
-  const { fill, walls, opening } = PICTURES[shape];
+  const { fill, walls, opening } = SHAPE_PATHS[shape];
   const isPolygon = shape === 'polygon';
   const stroke = isPolygon ? boardColors.selection : boardColors.symbolOutline;
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { Point } from '@/domain/geometry/types';
 import { boardColors, fontFamilies, radius } from '@/theme';
 
-const BADGE_SIZE = 24;
+export const VERTEX_BADGE_SIZE = 24;
 
 interface VertexBadgeProps {
   index: number;
@@ -25,13 +25,13 @@ export function VertexBadge({ index, center }: VertexBadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
+    width: VERTEX_BADGE_SIZE,
+    height: VERTEX_BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: boardColors.selectionStrong,
   },
-  positioned: { position: 'absolute', margin: -BADGE_SIZE / 2 },
+  positioned: { position: 'absolute', margin: -VERTEX_BADGE_SIZE / 2 },
   number: { color: boardColors.paper, fontFamily: fontFamilies.bold, fontSize: 12 },
 });

@@ -4,6 +4,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 import { Overlay } from './Overlay';
@@ -36,6 +37,7 @@ interface DialogPanelProps extends PropsWithChildren {
 
 function DialogPanel({ title, progress, children }: DialogPanelProps) {
   const styles = useStyles();
+  useAnnouncement(title);
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   // Negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -11,6 +12,7 @@ import { ConfirmDialog } from './ConfirmDialog';
  */
 export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [isConfirming, setIsConfirming] = useState(false);
 
   useAndroidBack(isDirty, () => setIsConfirming(true));
@@ -29,7 +31,7 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       isDestructive
-      onConfirm={() => navigation.goBack()}
+      onConfirm={closeScreen}
       onClose={() => setIsConfirming(false)}
     />
   );

@@ -16,7 +16,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ title, message, onRetry, onBack }: ErrorStateProps) {
-  const { runTask: retry, isRunning: isRetrying } = useExclusiveTask(onRetry);
+  const { runTask: runRetry, isRunning: isRetrying } = useExclusiveTask(onRetry);
 
   return (
     <EmptyState
@@ -25,7 +25,7 @@ export function ErrorState({ title, message, onRetry, onBack }: ErrorStateProps)
       message={message}
       action={
         <>
-          <Button label="Retry" icon={RotateCw} isLoading={isRetrying} onPress={() => retry()} />
+          <Button label="Retry" icon={RotateCw} isLoading={isRetrying} onPress={() => runRetry()} />
           {onBack && <Button label="Back" variant="ghost" onPress={() => onBack()} />}
         </>
       }

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { typography } from '@/theme';
 
 import { Icon } from './Icon';
@@ -10,10 +10,7 @@ import { Text } from './Text';
 /** A validation message, announced to screen readers when it appears or changes. */
 export function FieldError({ message }: { message: string }) {
   const lineHeight = typography.caption.lineHeight * useWindowDimensions().fontScale;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.row}>

@@ -9,7 +9,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  'value' | 'error' | 'onBlur' | 'ref'
+  'value' | 'error' | 'onBlur' | 'onChangeText' | 'ref'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -19,7 +19,6 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  onChangeText,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>) {
   const {
@@ -33,10 +32,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={value}
       error={error?.message}
       onBlur={onBlur}
-      onChangeText={(text) => {
-        onChange(text);
-        onChangeText?.(text);
-      }}
+      onChangeText={onChange}
       {...textFieldProps}
     />
   );

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { contentColumn, layout, spacing } from '@/theme';
 
 import { SpringPressable } from './SpringPressable';
@@ -15,11 +15,11 @@ interface ModalHeaderProps {
 }
 
 export function ModalHeader({ title, closeLabel, action }: ModalHeaderProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
 
   return (
     <View style={styles.header}>
-      <SpringPressable onPress={() => navigation.goBack()} style={styles.side}>
+      <SpringPressable onPress={closeScreen} style={styles.side}>
         <Text
           variant="bodyLarge"
           color="textSecondary"

@@ -100,6 +100,7 @@ function OverlayLayer({ isVisible, onClose, onExit, children }: OverlayLayerProp
 
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-  exitingLayer: { pointerEvents: 'none' },
+  // Takes the second tap of a double tap, which would otherwise reach the screen below.
+  exitingLayer: { pointerEvents: 'box-only' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
 }));

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { contentColumn, layout, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -14,11 +14,11 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, action }: ScreenHeaderProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
 
   return (
     <View style={styles.header}>
-      <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+      <IconButton icon={ChevronLeft} label="Back" onPress={closeScreen} />
       <Text
         role="heading"
         variant="title"

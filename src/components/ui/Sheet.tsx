@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createSheetStyle, createThemedStyles, motion, spacing } from '@/theme';
 
 import { Overlay } from './Overlay';
@@ -46,6 +47,7 @@ interface SheetPanelProps extends Omit<SheetProps, 'isVisible'> {
 
 function SheetPanel({ title, progress, onClose, children }: SheetPanelProps) {
   const styles = useStyles();
+  useAnnouncement(title);
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const [viewportHeight, setViewportHeight] = useState(0);

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -20,6 +21,8 @@ export function TextInput({ style, ...inputProps }: TextInputProps) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       selectionHandleColor={colors.primary}
+      // iOS takes its caret colour from this. On Android it would be an opaque highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       style={[styles.input, style]}
       {...inputProps}
     />

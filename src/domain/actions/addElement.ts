@@ -1,27 +1,28 @@
 import { getElementName } from '../elementNames';
 import { UserFacingError } from '../errors';
+import { createRectAround } from '../geometry/frame';
 import { snapPoint } from '../geometry/snapping';
 import type { Frame, Point, Size } from '../geometry/types';
 import { createHistoryEntry } from '../history';
 import { findDefaultLayerIndex, insertLayer, sortElementsByZ } from '../layers';
 import { MAX_ELEMENT_COUNT } from '../limits';
-import type { BoardElement, Label } from '../records';
+import type { BoardDocument, BoardElement, Label } from '../records';
 import type { ActionContext } from './types';
 
-/** An action that changes nothing, and is refused if the board is full. */
-export function checkElementCapacity({ document }: ActionContext): null {
-  if (document.elements.size >= MAX_ELEMENT_COUNT) {
-    const limit = MAX_ELEMENT_COUNT.toLocaleString('en');
-    throw new UserFacingError(`A board holds up to ${limit} elements. Delete one to add another.`);
-  }
-  return null;
+export const BOARD_FULL_MESSAGE = `A board holds up to ${MAX_ELEMENT_COUNT.toLocaleString('en')} elements. Delete one to add another.`;
+
+export function isBoardFull(document: BoardDocument): boolean {
+  return document.elements.size >= MAX_ELEMENT_COUNT;
+}
+
+export function assertElementCapacity(document: BoardDocument): void {
+  if (isBoardFull(document)) throw new UserFacingError(BOARD_FULL_MESSAGE);
 }
 
 /** Returns an unrotated frame of `size` around `center`, on the grid if grid snap is on. */
 export function createCenteredFrame(context: ActionContext, center: Point, size: Size): Frame {
-  const { width, height } = size;
-  const origin = { x: center.x - width / 2, y: center.y - height / 2 };
-  return { ...(context.snapToGrid ? snapPoint(origin) : origin), width, height, rotation: 0 };
+  const rect = createRectAround(center, size);
+  return { ...rect, ...(context.snapToGrid && snapPoint(rect)), rotation: 0 };
 }
 
 /** Returns the fields that all new elements share. `addElement` assigns the final z. */
@@ -35,7 +36,7 @@ export function addElement(
   element: BoardElement,
   labels: readonly Label[] = [],
 ) {
-  checkElementCapacity(context);
+  assertElementCapacity(context.document);
   const layers = sortElementsByZ(context.document);
   const elements = insertLayer(layers, element, findDefaultLayerIndex(layers, element));
   return createHistoryEntry(context, `Add ${getElementName(element)}`, { elements, labels });

@@ -5,7 +5,7 @@ import type { Frame } from '../geometry/types';
 import { createHistoryEntry, type DocumentChange } from '../history';
 import { insertLayer, sortElementsByZ } from '../layers';
 import type { BoardElement } from '../records';
-import { checkElementCapacity, createElementBase } from './addElement';
+import { assertElementCapacity, createElementBase } from './addElement';
 import type { ActionContext, BoardAction } from './types';
 
 export type TransformType = 'move' | 'resize' | 'rotate';
@@ -55,7 +55,7 @@ export function deleteElement(elementId: string) {
 
 export function copyElement(elementId: string) {
   return createElementAction('Copy', elementId, (element, context) => {
-    checkElementCapacity(context);
+    assertElementCapacity(context.document);
     const base = createElementBase(context, moveFrame(element, COPY_OFFSET, false));
     const copy =
       element.kind === 'item'

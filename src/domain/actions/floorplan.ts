@@ -1,4 +1,5 @@
-import { createRectAround, getBounds, getCenter, getCorners } from '../geometry/frame';
+import { getContentBounds } from '../canvas/fitViewport';
+import { createRectAround, getCenter } from '../geometry/frame';
 import { scaleSize } from '../geometry/transforms';
 import type { Point, Size } from '../geometry/types';
 import { createHistoryEntry } from '../history';
@@ -18,7 +19,7 @@ function scaleImageSize({ naturalWidth, naturalHeight }: ImageFile, factor: numb
 function findFloorplanCenter(document: BoardDocument, size: Size, visibleCenter: Point): Point {
   const floorplans = [...document.elements.values()].filter(({ kind }) => kind === 'floorplan');
   if (floorplans.length === 0) return visibleCenter;
-  const bounds = getBounds(floorplans.flatMap(getCorners));
+  const bounds = getContentBounds(floorplans);
   return {
     x: bounds.x + bounds.width + FLOORPLAN_GAP + size.width / 2,
     y: bounds.y + size.height / 2,

@@ -1,3 +1,4 @@
+import { isNoteElement } from '../document';
 import { getElementName } from '../elementNames';
 import { convertRelativeToBoard, createRectAround } from '../geometry/frame';
 import { addPoints, rotateVector } from '../geometry/point';
@@ -9,7 +10,7 @@ import type { BoardAction } from './types';
 
 export function findNote(document: BoardDocument, elementId?: string): NoteElement | undefined {
   const element = elementId === undefined ? undefined : document.elements.get(elementId);
-  return element?.kind === 'note' || element?.kind === 'text' ? element : undefined;
+  return isNoteElement(element) ? element : undefined;
 }
 
 /** Enlarges an unlocked `element` to at least `minSize`, holding its top-left corner fixed. */
@@ -37,7 +38,7 @@ export function addNote(
 }
 
 /** `minSize` is the size at which all of the text shows. */
-export function updateNote(elementId: string, note: Note, minSize: Size): BoardAction {
+export function editNote(elementId: string, note: Note, minSize: Size): BoardAction {
   return (context) => {
     const element = findNote(context.document, elementId);
     if (!element) return null;

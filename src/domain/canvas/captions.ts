@@ -19,6 +19,7 @@ const AVERAGE_CHARACTER_WIDTH = 5.2;
 const MIN_TRUNCATED_WIDTH = 96;
 /** On a smaller item a caption would cover most of the picture. */
 const MIN_ITEM_AREA = 2200;
+const MIN_BOX_SIDE = 24;
 
 export interface CaptionLayout {
   /** As fractions of the element's width and height. */
@@ -36,12 +37,17 @@ export function formatQuantitySuffix(quantity: number): string {
 
 /** Returns `null` if the item is too small for its caption at `zoom`. */
 export function calculateItemCaption(element: ItemElement, zoom: number): CaptionLayout | null {
-  const { name, quantity } = element.product;
+  const { name, quantity, symbolId, imagePath } = element.product;
   const bounds = getBounds(getCorners(element));
   const longestSide = Math.max(element.width, element.height) * zoom;
   const isLargeEnough = element.width * element.height * zoom ** 2 >= MIN_ITEM_AREA;
   const text = `${name} ${formatQuantitySuffix(quantity)}`;
-  if (!isLargeEnough || !fitsText(text, longestSide)) return null;
+  // Only its caption identifies a plain box, so that is shown as long as part of it fits.
+  const isPlainBox = symbolId === 'box' && imagePath === null;
+  const isVisible = isPlainBox
+    ? longestSide >= MIN_BOX_SIDE
+    : isLargeEnough && fitsText(text, longestSide);
+  if (!isVisible) return null;
 
   // At the bottom edge, where it hides the least of the picture.
   const center = {

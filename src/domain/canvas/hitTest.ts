@@ -55,3 +55,7 @@ export function findTargetAtPoint(targets: readonly HitTarget[], point: Point, z
   if (exactTarget && !isBackgroundTarget(exactTarget)) return exactTarget;
   return findTopmostTarget(targets, point, MIN_HIT_SIDE / zoom);
 }
+
+export function shouldKeepAspectRatio(kind: ElementKind): boolean {
+  return kind === 'floorplan';
+}

@@ -1,9 +1,10 @@
 import type { TransformType } from '../actions/element';
 import { rotateVector } from '../geometry/point';
-import { GRID_STEP } from '../geometry/snapping';
+import { GRID_STEP, ROTATION_STEP_DEGREES } from '../geometry/snapping';
 import { moveFrame, resizeFrame, rotateFrame } from '../geometry/transforms';
 import type { Frame } from '../geometry/types';
 import type { BoardElement } from '../records';
+import { shouldKeepAspectRatio } from './hitTest';
 
 interface StepTransform {
   readonly label: string;
@@ -18,7 +19,7 @@ function createMoveStep(label: string, x: number, y: number): StepTransform {
 function createResizeStep(label: string, x: number, y: number): StepTransform {
   const calculateFrame = (element: BoardElement) =>
     resizeFrame(element, { x: 1, y: 1 }, rotateVector({ x, y }, element.rotation), {
-      keepAspectRatio: element.kind === 'floorplan',
+      keepAspectRatio: shouldKeepAspectRatio(element.kind),
       snapToGrid: false,
     });
   return { label, type: 'resize', calculateFrame };
@@ -38,6 +39,6 @@ export const STEP_TRANSFORMS = [
   createResizeStep('Make narrower', -GRID_STEP, 0),
   createResizeStep('Make taller', 0, GRID_STEP),
   createResizeStep('Make shorter', 0, -GRID_STEP),
-  createRotateStep('Rotate clockwise', 15),
-  createRotateStep('Rotate anticlockwise', -15),
+  createRotateStep('Rotate clockwise', ROTATION_STEP_DEGREES),
+  createRotateStep('Rotate anticlockwise', -ROTATION_STEP_DEGREES),
 ];

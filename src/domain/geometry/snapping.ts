@@ -3,7 +3,7 @@
 import type { Point } from './types';
 
 export const GRID_STEP = 10;
-const ROTATION_STEP_DEGREES = 15;
+export const ROTATION_STEP_DEGREES = 15;
 const ROTATION_TOLERANCE_DEGREES = 3;
 
 export function snapValue(value: number): number {

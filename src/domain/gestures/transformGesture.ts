@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Handle } from '../canvas/handles';
-import type { HitTarget } from '../canvas/hitTest';
+import { shouldKeepAspectRatio, type HitTarget } from '../canvas/hitTest';
 import { getCenter } from '../geometry/frame';
 import { getAngle, subtractPoints } from '../geometry/point';
 import { isRotationStep } from '../geometry/snapping';
@@ -20,7 +20,7 @@ function calculateFrame(
     case 'move':
       return moveFrame(target, offset, snapToGrid);
     case 'resize': {
-      const keepAspectRatio = target.kind === 'floorplan';
+      const keepAspectRatio = shouldKeepAspectRatio(target.kind);
       return resizeFrame(target, handle.corner, offset, { keepAspectRatio, snapToGrid });
     }
     case 'rotate': {

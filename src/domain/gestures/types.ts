@@ -39,7 +39,7 @@ interface PinchSession {
 
 export type GestureSession = DragSession | PinchSession;
 
-/** What gestures report to React. While a finger moves, they report only `rotationSnap`. */
+/** What gestures report to React. Between a drag's start and end, they report only `rotationSnap`. */
 export type CanvasEvent =
   | { readonly type: 'select'; readonly elementId: string | null }
   | { readonly type: 'transform'; readonly transform: TransformPreview }

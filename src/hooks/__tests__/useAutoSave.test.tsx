@@ -6,6 +6,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import type { BoardElement } from '@/domain/records';
 import { showErrorToast } from '@/services/toasts';
 import { loadBoardAtom } from '@/store/boards';
+import { endBoardSessionAtom, startBoardSessionAtom } from '@/store/boardSession';
 import { enqueuePatchAtom, enqueueViewportAtom, saveStatusAtom } from '@/store/saveQueue';
 import { createPatch } from '@test/documents';
 import { createMemoryRepository } from '@test/memoryRepository';
@@ -18,14 +19,15 @@ import { useAutoSave } from '../useAutoSave';
 jest.mock('@/services/toasts');
 
 /** Longer than the debounce and all retries together. */
-const SETTLE_MS = 20_000;
+const ALL_RETRIES_DURATION_MS = 20_000;
 const board = createBoard();
 const note = createNoteElement();
 const movedNote = { ...note, x: 50 };
 
 /** Advances in steps, because effects run only when an `act` call ends. */
 async function runAllRetries() {
-  for (let elapsedMs = 0; elapsedMs < SETTLE_MS; elapsedMs += 500) await advanceTime(500);
+  for (let elapsedMs = 0; elapsedMs < ALL_RETRIES_DURATION_MS; elapsedMs += 500)
+    await advanceTime(500);
 }
 
 function changeAppState(state: AppStateStatus) {
@@ -106,9 +108,11 @@ describe('debounce', () => {
     const other = { board: createBoard(), document: createDocument([createNoteElement()]) };
     await repository.createBoard(other.board, other.document);
 
+    store.set(startBoardSessionAtom, await store.set(loadBoardAtom, board.id));
     editElements(movedNote);
     await advanceTime(100);
-    await store.set(loadBoardAtom, other.board.id);
+    void store.set(endBoardSessionAtom);
+    store.set(startBoardSessionAtom, await store.set(loadBoardAtom, other.board.id));
     await advanceTime(400);
 
     expect(await loadDocument()).toEqual(createDocument([movedNote]));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { mockAndroidBack } from '@test/androidBack';
 import { layOutCanvas, tapCanvas } from '@test/canvasTouches';
 import { getButton, pressButton } from '@test/interactions';
 import { renderEditor } from '@test/renderApp';
@@ -62,4 +63,13 @@ it('records no history entry on Cancel', async () => {
   await pressButton('Cancel');
 
   expect(getButton('Undo')).toBeDisabled();
+});
+
+it("ends drawing mode, and stays in the editor, on Android's back button", async () => {
+  const { pressBack } = mockAndroidBack();
+  await drawVertices(TRIANGLE);
+
+  pressBack();
+
+  expect(getButton('Add room')).toBeEnabled();
 });

@@ -21,7 +21,7 @@ async function renderBoard(...elements) {
   return editor;
 }
 
-it('invites a floor plan on an empty board', async () => {
+it('shows the empty-state card on an empty board', async () => {
   await renderBoard();
 
   expect(screen.getByText('Start with a floor plan')).toBeOnTheScreen();
@@ -125,6 +125,19 @@ describe('the selection menu', () => {
 
     expect(getButton(disabledName)).toBeDisabled();
     expect(getButton(enabledName)).toBeEnabled();
+  });
+
+  it.each([
+    [0, 'Bring forward'],
+    [1, 'Send backward'],
+  ])('at layer index %d swaps the layers on %s', async (index, name) => {
+    const elements = [createItemElement({ z: 1 }), createNoteElement({ z: 2 })];
+    const { loadSavedElements } = await renderBoard(...elements);
+    selectElement(elements[index]);
+
+    await pressButton(name);
+
+    expect(await loadSavedElements()).toMatchObject([{ z: 2 }, { z: 1 }]);
   });
 
   it('closes when its element is deleted', async () => {

@@ -1,5 +1,6 @@
 import { groupBy, invariant } from 'es-toolkit';
 
+import { createDocument } from '@/domain/document';
 import type { BoardDocument, BoardElement } from '@/domain/records';
 
 import type { SqlConnection } from './connection';
@@ -83,8 +84,5 @@ export async function readDocument(
     'SELECT * FROM Label WHERE boardId = ?',
     [boardId],
   );
-  return {
-    elements: new Map(elements.map((element) => [element.id, element])),
-    labels: new Map(labelRows.map((row) => [row.id, decodeLabel(row)])),
-  };
+  return createDocument(elements, labelRows.map(decodeLabel));
 }

@@ -1,7 +1,8 @@
 import { isNotNil } from 'es-toolkit';
 
+import { isNoteElement } from '@/domain/document';
 import type { Patch } from '@/domain/patch';
-import type { BoardElement, NoteElement } from '@/domain/records';
+import type { BoardElement } from '@/domain/records';
 
 import { deleteRows, upsertRows } from './batch';
 import type { SqlConnection } from './connection';
@@ -26,7 +27,7 @@ async function writeElements(
 ) {
   const floorplans = elements.filter((element) => element.kind === 'floorplan');
   const rooms = elements.filter((element) => element.kind === 'room');
-  const notes = elements.filter((element): element is NoteElement => 'note' in element);
+  const notes = elements.filter(isNoteElement);
   const items = elements.filter((element) => element.kind === 'item');
   const elementRows = elements.map((element) => encodeElement(element, boardId));
   const productRows = items.map((item) => encodeProduct(item, boardId));

@@ -15,14 +15,14 @@ const SAVE_OPTIONS: Record<ImageEncoding, SaveOptions> = {
 /** The manipulator applies the EXIF orientation on both platforms. */
 async function encodeImage(source: string | ImageRef, sourceSize: Size, encoding: ImageEncoding) {
   const context = ImageManipulator.manipulate(source);
-  let rendered;
+  let renderedImage;
   try {
     if (exceedsStoredImageSize(sourceSize)) context.resize(calculateStoredImageSize(sourceSize));
-    rendered = await context.renderAsync();
-    const { uri, width, height } = await rendered.saveAsync(SAVE_OPTIONS[encoding]);
+    renderedImage = await context.renderAsync();
+    const { uri, width, height } = await renderedImage.saveAsync(SAVE_OPTIONS[encoding]);
     return { uri, width, height };
   } finally {
-    rendered?.release();
+    renderedImage?.release();
     context.release();
   }
 }
@@ -35,17 +35,20 @@ export async function downscaleImage(
   if (isSizeKnown && !exceedsStoredImageSize(image)) return encodeImage(image.uri, image, encoding);
 
   // The manipulator decodes a URI at full size, 432 MB for 108 megapixels. expo-image subsamples.
-  const decoded = await Image.loadAsync(image.uri, {
+  const decodedImage = await Image.loadAsync(image.uri, {
     maxWidth: MAX_STORED_IMAGE_SIDE_PIXELS,
     maxHeight: MAX_STORED_IMAGE_SIDE_PIXELS,
   });
   try {
     // Android's manipulator rejects the reference to an animation, which is not a bitmap.
-    if (decoded.isAnimated && isSizeKnown) return await encodeImage(image.uri, image, encoding);
-    return await encodeImage(decoded, decoded, encoding);
+    if (decodedImage.isAnimated && isSizeKnown)
+      return await encodeImage(image.uri, image, encoding);
+    return await encodeImage(decodedImage, decodedImage, encoding);
   } finally {
-    decoded.release();
+    decodedImage.release();
     // `loadAsync` leaves a copy in the disk cache, which nothing else in the app uses.
-    await Image.clearDiskCache();
+    await Image.clearDiskCache().catch((error: unknown) => {
+      console.warn('Failed to clear the image disk cache', error);
+    });
   }
 }

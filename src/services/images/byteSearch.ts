@@ -16,9 +16,10 @@ export async function readDataView(file: ByteReader, offset: number, length: num
 }
 
 function includesSequence(bytes: Uint8Array, sequence: readonly [number, ...number[]]) {
-  const matchesAt = (start: number) => sequence.every((byte, i) => bytes[start + i] === byte);
+  const matchesAtIndex = (start: number) =>
+    sequence.every((byte, byteIndex) => bytes[start + byteIndex] === byte);
   let index = bytes.indexOf(sequence[0]);
-  while (index !== -1 && !matchesAt(index)) index = bytes.indexOf(sequence[0], index + 1);
+  while (index !== -1 && !matchesAtIndex(index)) index = bytes.indexOf(sequence[0], index + 1);
   return index !== -1;
 }
 

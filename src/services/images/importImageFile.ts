@@ -79,26 +79,26 @@ export async function importImageFile(
   { onPick, onBeforeStore }: ImportCallbacks,
 ): Promise<ImageFile | null> {
   const pickMessage = IMPORT_MESSAGES[`${source}Failure`];
-  const picked = await runWriteStep(fileStore, pickMessage, () => pickImage(source));
-  if (!picked) return null;
+  const pickedImage = await runWriteStep(fileStore, pickMessage, () => pickImage(source));
+  if (!pickedImage) return null;
   onPick();
 
-  const temporaryUris = [picked.uri];
+  const temporaryUris = [pickedImage.uri];
   try {
-    const fileInfo = await validatePickedImage(fileStore, picked);
+    const fileInfo = await validatePickedImage(fileStore, pickedImage);
     const encoding = fileInfo?.encoding ?? 'png';
     const decodeMessage = fileInfo ? IMPORT_MESSAGES.damaged : IMPORT_MESSAGES.notAnImage;
-    const encoded = await runWriteStep(fileStore, decodeMessage, () =>
-      downscaleImage(picked, encoding),
+    const encodedImage = await runWriteStep(fileStore, decodeMessage, () =>
+      downscaleImage(pickedImage, encoding),
     );
-    temporaryUris.push(encoded.uri);
+    temporaryUris.push(encodedImage.uri);
 
     const imagePath = createImagePath(createId(), encoding);
     onBeforeStore(imagePath);
     await runWriteStep(fileStore, IMPORT_MESSAGES.storeFailure, () =>
-      storeEncodedImage(fileStore, encoded.uri, imagePath),
+      storeEncodedImage(fileStore, encodedImage.uri, imagePath),
     );
-    return { imagePath, naturalWidth: encoded.width, naturalHeight: encoded.height };
+    return { imagePath, naturalWidth: encodedImage.width, naturalHeight: encodedImage.height };
   } finally {
     await Promise.all(
       temporaryUris.map((uri) => fileStore.deleteTemporaryFile(uri).catch(logDeletionFailure)),

@@ -9,7 +9,7 @@ import {
 } from '@/domain/actions/element';
 import { addFloorplan, replaceFloorplanImage } from '@/domain/actions/floorplan';
 import { addLabel, deleteLabel, editLabel } from '@/domain/actions/label';
-import { addNote, updateNote } from '@/domain/actions/note';
+import { addNote, editNote } from '@/domain/actions/note';
 import { addProduct, editProduct, setProductIncluded } from '@/domain/actions/product';
 import { saveRoom } from '@/domain/actions/room';
 import type { BoardAction } from '@/domain/actions/types';
@@ -90,7 +90,7 @@ const ACTION_FACTORIES: Record<string, ActionFactory> = {
     saveRoom({ ...createRoomDraft('polygon', point, document), elementId: roomId, vertices }),
   addNote: ({ note, size, point }) => addNote('note', note, size, point),
   addText: ({ note, size, point }) => addNote('text', note, size, point),
-  editNote: ({ noteId, note, size }) => updateNote(noteId, note, size),
+  editNote: ({ noteId, note, size }) => editNote(noteId, note, size),
   addProduct: ({ product, point }) => addProduct(product, point),
   editProduct: ({ itemId, product }) => editProduct(itemId, product),
   includeProduct: ({ itemId, isEnabled }) => setProductIncluded(itemId, isEnabled),

@@ -22,7 +22,7 @@ const movedNote = { ...note, x: 50 };
 const otherNote = createNoteElement();
 
 /** Starts with `note` queued for `board`. */
-async function startWithQueuedNote() {
+async function startStoreWithQueuedNote() {
   const onStatement = jest.fn();
   const repository = await openSqliteRepository(openNodeSqlite({ onStatement }));
   await repository.createBoard(board, createDocument());
@@ -40,7 +40,7 @@ async function startWithQueuedNote() {
 
 describe('flushSaveQueueAtom', () => {
   it('writes the edits of one board as one merged patch', async () => {
-    const { store, applyPatch } = await startWithQueuedNote();
+    const { store, applyPatch } = await startStoreWithQueuedNote();
     store.set(enqueuePatchAtom, board.id, createPatch([otherNote]));
     store.set(enqueuePatchAtom, board.id, createPatch([movedNote]));
 
@@ -52,7 +52,7 @@ describe('flushSaveQueueAtom', () => {
   });
 
   it('writes the last viewport and changes nothing else in the board', async () => {
-    const { store, repository } = await startWithQueuedNote();
+    const { store, repository } = await startStoreWithQueuedNote();
     const viewport = { x: 4, y: 5, zoom: 6 };
     store.set(enqueueViewportAtom, otherBoard.id, { x: 1, y: 2, zoom: 3 });
     store.set(enqueueViewportAtom, otherBoard.id, viewport);
@@ -63,7 +63,7 @@ describe('flushSaveQueueAtom', () => {
   });
 
   it('writes a patch once when two flushes overlap', async () => {
-    const { store, applyPatch } = await startWithQueuedNote();
+    const { store, applyPatch } = await startStoreWithQueuedNote();
 
     await Promise.all([store.set(flushSaveQueueAtom), store.set(flushSaveQueueAtom)]);
 
@@ -71,7 +71,7 @@ describe('flushSaveQueueAtom', () => {
   });
 
   it('keeps an edit made during a write for the next flush', async () => {
-    const { store, onStatement, loadDocument } = await startWithQueuedNote();
+    const { store, onStatement, loadDocument } = await startStoreWithQueuedNote();
     onStatement.mockImplementationOnce(() =>
       store.set(enqueuePatchAtom, board.id, createPatch([movedNote])),
     );
@@ -83,7 +83,7 @@ describe('flushSaveQueueAtom', () => {
   });
 
   it('resolves to false and keeps the patch when its write fails', async () => {
-    const { store, applyPatch } = await startWithQueuedNote();
+    const { store, applyPatch } = await startStoreWithQueuedNote();
     applyPatch.mockRejectedValueOnce(new Error('disk I/O error'));
 
     const isSaved = await store.set(flushSaveQueueAtom);
@@ -93,7 +93,7 @@ describe('flushSaveQueueAtom', () => {
   });
 
   it('writes the other boards when the write of one fails', async () => {
-    const { store, applyPatch, loadDocument } = await startWithQueuedNote();
+    const { store, applyPatch, loadDocument } = await startStoreWithQueuedNote();
     store.set(enqueuePatchAtom, otherBoard.id, createPatch([otherNote]));
     applyPatch.mockRejectedValueOnce(new Error('disk I/O error'));
 
@@ -103,7 +103,7 @@ describe('flushSaveQueueAtom', () => {
   });
 
   it('writes only the other boards after one with a failed write is deleted', async () => {
-    const { store, applyPatch } = await startWithQueuedNote();
+    const { store, applyPatch } = await startStoreWithQueuedNote();
     applyPatch.mockRejectedValueOnce(new Error('disk I/O error'));
     await store.set(flushSaveQueueAtom);
     await store.set(deleteBoardAtom, board.id);
@@ -119,7 +119,7 @@ describe('flushSaveQueueAtom', () => {
 
 describe('pendingPatchesAtom', () => {
   it('includes a patch until its write has been committed', async () => {
-    const { store, onStatement } = await startWithQueuedNote();
+    const { store, onStatement } = await startStoreWithQueuedNote();
     onStatement.mockImplementation(() => store.get(pendingPatchesAtom).length);
 
     await store.set(flushSaveQueueAtom);
@@ -132,7 +132,7 @@ describe('pendingPatchesAtom', () => {
 
 describe('saveStatusAtom', () => {
   it('keeps reporting a failure when a different board is deleted', async () => {
-    const { store, applyPatch } = await startWithQueuedNote();
+    const { store, applyPatch } = await startStoreWithQueuedNote();
     applyPatch.mockRejectedValueOnce(new Error('disk I/O error'));
     await store.set(flushSaveQueueAtom);
 

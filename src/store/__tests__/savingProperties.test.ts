@@ -19,7 +19,7 @@ jest.mock('@/services/toasts');
 interface SessionStep {
   readonly edit: EditStep;
   readonly startsFlush: boolean;
-  /** How far the writes progress before the next edit, so that edits land inside transactions. */
+  /** How far the writes progress before the next edit, so that edits occur during transactions. */
   readonly microtaskCount: number;
 }
 

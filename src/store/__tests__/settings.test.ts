@@ -13,15 +13,15 @@ import {
 
 jest.mock('@/services/toasts');
 
-function startInLocale(repository: MemoryRepository, currencyCode: string | null) {
+function startStoreInLocale(repository: MemoryRepository, currencyCode: string | null) {
   return startStore(repository, { locale: { languageTag: 'en', currencyCode } });
 }
 
-async function startWithPrices(currency: string, prices: (number | null)[] = []) {
+async function startStoreWithPrices(currency: string, prices: (number | null)[] = []) {
   const repository = createMemoryRepository();
   const board = createBoard();
   await repository.createBoard(board, createPricedDocument(prices));
-  return { repository, board, store: await startInLocale(repository, currency) };
+  return { repository, board, store: await startStoreInLocale(repository, currency) };
 }
 
 describe('default settings', () => {
@@ -29,15 +29,15 @@ describe('default settings', () => {
     ['JPY', 'JPY'],
     [null, 'USD'],
   ])('maps the locale currency %s to %s, with grid snap off', async (currencyCode, expected) => {
-    const store = await startInLocale(createMemoryRepository(), currencyCode);
+    const store = await startStoreInLocale(createMemoryRepository(), currencyCode);
 
     expect(store.get(settingsAtom)).toEqual({ currency: expected, snapToGrid: false });
   });
 
   it('keeps the currency of the first launch after the locale changes', async () => {
-    const { repository } = await startWithPrices('JPY');
+    const { repository } = await startStoreWithPrices('JPY');
 
-    const store = await startInLocale(repository, 'EUR');
+    const store = await startStoreInLocale(repository, 'EUR');
 
     expect(store.get(settingsAtom).currency).toBe('JPY');
   });
@@ -45,7 +45,7 @@ describe('default settings', () => {
 
 describe('setSnapToGridAtom', () => {
   it('changes the setting in memory and in storage', async () => {
-    const { store, repository } = await startWithPrices('USD');
+    const { store, repository } = await startStoreWithPrices('USD');
 
     await store.set(setSnapToGridAtom, true);
 
@@ -54,7 +54,7 @@ describe('setSnapToGridAtom', () => {
   });
 
   it('rejects and keeps the setting if the write fails', async () => {
-    const { store, repository } = await startWithPrices('USD');
+    const { store, repository } = await startStoreWithPrices('USD');
     repository.failWrites(1);
 
     await expect(store.set(setSnapToGridAtom, true)).rejects.toThrow('Injected write failure');
@@ -69,7 +69,7 @@ describe('previewCurrencyChangeAtom', () => {
     ['EUR', 0],
     ['KWD', 0],
   ])('counts the prices that a change from USD to %s rounds', async (currency, roundedCount) => {
-    const { store } = await startWithPrices('USD', [1999, 1, 2000, 0, null]);
+    const { store } = await startStoreWithPrices('USD', [1999, 1, 2000, 0, null]);
 
     const preview = await store.set(previewCurrencyChangeAtom, currency);
 
@@ -77,7 +77,7 @@ describe('previewCurrencyChangeAtom', () => {
   });
 
   it('counts a price that is still queued', async () => {
-    const { store, board } = await startWithPrices('USD');
+    const { store, board } = await startStoreWithPrices('USD');
     store.set(enqueuePatchAtom, board.id, createPricedDocument([1999]));
 
     const preview = await store.set(previewCurrencyChangeAtom, 'JPY');
@@ -88,7 +88,7 @@ describe('previewCurrencyChangeAtom', () => {
 
 describe('changeCurrencyAtom', () => {
   it('rescales stored and queued prices with the setting', async () => {
-    const { store, repository, board } = await startWithPrices('JPY', [89_000]);
+    const { store, repository, board } = await startStoreWithPrices('JPY', [89_000]);
     store.set(enqueuePatchAtom, board.id, createPricedDocument([500]));
 
     await store.set(changeCurrencyAtom, 'USD');
@@ -98,7 +98,7 @@ describe('changeCurrencyAtom', () => {
   });
 
   it('is refused with a message if the queue cannot be flushed', async () => {
-    const { store, repository, board } = await startWithPrices('JPY', [89_000]);
+    const { store, repository, board } = await startStoreWithPrices('JPY', [89_000]);
     store.set(enqueuePatchAtom, board.id, createPricedDocument([500]));
     repository.failWrites(1);
 
@@ -109,7 +109,7 @@ describe('changeCurrencyAtom', () => {
   });
 
   it('is not reverted by a concurrent change of grid snap', async () => {
-    const { store, repository } = await startWithPrices('JPY');
+    const { store, repository } = await startStoreWithPrices('JPY');
 
     await Promise.all([store.set(changeCurrencyAtom, 'USD'), store.set(setSnapToGridAtom, true)]);
 

@@ -84,7 +84,7 @@ describe('BoardThumbnail', () => {
     expect(await screen.findByTestId('drawn-thumbnail')).toBeOnTheScreen();
   });
 
-  it('shows a sketch for an empty board', async () => {
+  it('shows EmptyThumbnail for an empty board', async () => {
     await renderThumbnail({ elements: [] });
 
     expect(screen.getByTestId('empty-thumbnail')).toBeOnTheScreen();
@@ -107,6 +107,14 @@ describe('BoardThumbnail capture', () => {
 
     const [board] = await repository.listBoards();
     expect([...services.fileStore.storedFiles.keys()]).toEqual([board?.thumbnailPath]);
+  });
+
+  it('releases the temporary file of the capture', async () => {
+    const { services } = await renderThumbnail();
+
+    await advanceTime(CAPTURE_DELAY_MS);
+
+    expect(services.captureView).toHaveBeenCalledTimes(1);
     expect(services.fileStore.temporaryFiles.size).toBe(0);
   });
 
@@ -158,7 +166,7 @@ describe('BoardThumbnail capture', () => {
     expect(release).toHaveBeenCalled();
   });
 
-  it('survives a clean-up that runs before its path is saved', async () => {
+  it('is not deleted by a clean-up that runs before its path is saved', async () => {
     const { repository, services, store } = await renderThumbnail();
     jest.spyOn(repository, 'saveThumbnailPath').mockImplementation(async () => {
       await store.set(deleteUnreferencedImagesAtom);

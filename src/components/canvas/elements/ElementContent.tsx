@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { getRasterSize } from '@/domain/canvas/levelOfDetail';
+import { isNoteElement } from '@/domain/document';
 
 import { FloorplanContent } from './FloorplanContent';
 import { ItemContent } from './ItemContent';
@@ -28,7 +29,7 @@ export function ElementContent({ boxWidth, boxHeight, ...props }: BoxedContentPr
       {element.kind === 'floorplan' && <FloorplanContent {...props} element={element} />}
       {element.kind === 'room' && <RoomContent {...props} element={element} />}
       {element.kind === 'item' && <ItemContent {...props} element={element} />}
-      {'note' in element && <NoteElementContent {...props} element={element} />}
+      {isNoteElement(element) && <NoteElementContent {...props} element={element} />}
     </View>
   );
 }

@@ -1,10 +1,9 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import type { Point } from '@/domain/geometry/types';
-import { boardColors, fontFamilies, radius } from '@/theme';
 
-const DIAMETER = 24;
+import { VERTEX_BADGE_SIZE, VertexBadge } from '../../room/VertexBadge';
 
 interface DraftVertexProps {
   /** A polygon's vertices, in screen points. */
@@ -21,25 +20,11 @@ export function DraftVertex({ points, index }: DraftVertexProps) {
 
   return (
     <Animated.View testID="draft-vertex" style={[styles.vertex, animatedStyle]}>
-      <Text allowFontScaling={false} style={styles.number}>
-        {index + 1}
-      </Text>
+      <VertexBadge index={index} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  vertex: {
-    position: 'absolute',
-    width: DIAMETER,
-    height: DIAMETER,
-    margin: -DIAMETER / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: boardColors.paper,
-    borderRadius: radius.pill,
-    backgroundColor: boardColors.selectionStrong,
-  },
-  number: { fontFamily: fontFamilies.bold, fontSize: 12, color: boardColors.paper },
+  vertex: { position: 'absolute', margin: -VERTEX_BADGE_SIZE / 2 },
 });

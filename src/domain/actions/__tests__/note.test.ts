@@ -5,13 +5,13 @@ import { applyAction, createActionContext, createDocument, createNoteElement } f
 import { convertRelativeToBoard, getFrame } from '../../geometry/frame';
 import type { Size } from '../../geometry/types';
 import type { NoteElement } from '../../records';
-import { addNote, findNote, updateNote } from '../note';
+import { addNote, findNote, editNote } from '../note';
 
 const NOTE = { text: 'Sage or oatmeal?', color: '#CFE5C3', fontSize: 26 };
 const TOP_LEFT_CORNER = { x: 0, y: 0 };
 
-function editNote(element: NoteElement, minSize: Size): NoteElement {
-  const document = applyAction(createDocument([element]), updateNote(element.id, NOTE, minSize));
+function applyNoteEdit(element: NoteElement, minSize: Size): NoteElement {
+  const document = applyAction(createDocument([element]), editNote(element.id, NOTE, minSize));
   const editedElement = findNote(document, element.id);
   invariant(editedElement, `Element ${element.id} is not in the document`);
   return editedElement;
@@ -29,11 +29,11 @@ describe('addNote', () => {
   });
 });
 
-describe('updateNote', () => {
+describe('editNote', () => {
   it('grows the element to minSize', () => {
     const element = createNoteElement({ x: 10, y: 20, width: 200, height: 100 });
 
-    const editedElement = editNote(element, { width: 240, height: 300 });
+    const editedElement = applyNoteEdit(element, { width: 240, height: 300 });
 
     expect(editedElement).toMatchObject({ note: NOTE, x: 10, y: 20, width: 240, height: 300 });
   });
@@ -41,14 +41,14 @@ describe('updateNote', () => {
   it('does not shrink the element', () => {
     const element = createNoteElement({ width: 200, height: 100 });
 
-    expect(editNote(element, { width: 50, height: 40 })).toMatchObject(getFrame(element));
+    expect(applyNoteEdit(element, { width: 50, height: 40 })).toMatchObject(getFrame(element));
   });
 
   it.each([30, 90, 217])('holds the top-left corner fixed at %i degrees', (rotation) => {
     const element = createNoteElement({ rotation });
     const { x, y } = convertRelativeToBoard(TOP_LEFT_CORNER, element);
 
-    const editedElement = editNote(element, { width: 240, height: 300 });
+    const editedElement = applyNoteEdit(element, { width: 240, height: 300 });
 
     expect(editedElement.height).toBeCloseTo(300);
     expect(convertRelativeToBoard(TOP_LEFT_CORNER, editedElement)).toEqual({
@@ -60,7 +60,7 @@ describe('updateNote', () => {
   it('changes the text of a locked element but not its geometry', () => {
     const element = createNoteElement({ locked: true });
 
-    const editedElement = editNote(element, { width: 240, height: 300 });
+    const editedElement = applyNoteEdit(element, { width: 240, height: 300 });
 
     expect(editedElement).toMatchObject({ ...getFrame(element), note: NOTE });
   });
@@ -68,7 +68,7 @@ describe('updateNote', () => {
   it('returns no entry for an unchanged note', () => {
     const element = createNoteElement({ x: 0.1, rotation: 37 });
 
-    const action = updateNote(element.id, { ...element.note }, element);
+    const action = editNote(element.id, { ...element.note }, element);
 
     expect(action(createActionContext(createDocument([element])))).toBeNull();
   });

@@ -117,7 +117,7 @@ describe('saveRoom with the draft of an existing room', () => {
     });
   });
 
-  it('adds the room again if it has left the board', () => {
+  it('adds the room again if it was deleted', () => {
     const deletedElement = createRoomElement();
 
     expect(saveDraft(convertElementToDraft(deletedElement)).room).toEqual(deletedElement.room);

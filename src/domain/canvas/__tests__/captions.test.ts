@@ -1,5 +1,5 @@
 import { matchCloseValues } from '@test/matchers';
-import { createItemElement, createRoomElement } from '@test/records';
+import { createItemElement, createProduct, createRoomElement } from '@test/records';
 
 import { isPointInPolygon } from '../../geometry/polygon';
 import { SHAPE_POINTS } from '../../roomDraft';
@@ -13,6 +13,14 @@ describe('calculateItemCaption', () => {
     const { center } = calculateItemCaption(createItemElement({ rotation }), 1);
 
     expect(center).toEqual(matchCloseValues(expectedCenter));
+  });
+
+  it('shows the caption of a default-sized box at the initial zoom', () => {
+    const product = createProduct({ name: 'Upright piano', symbolId: 'box' });
+
+    expect(
+      calculateItemCaption(createItemElement({ product, width: 80, height: 80 }), 0.5),
+    ).not.toBeNull();
   });
 
   it('hides the caption of an item that is too small on screen', () => {

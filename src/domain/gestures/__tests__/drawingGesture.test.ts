@@ -89,7 +89,8 @@ it('adds no vertex for a pinch whose second finger is late', () => {
 
   driver.pressFingers({ x: 100, y: 300 });
   driver.pressFingers({ x: 100, y: 300 }, { x: 200, y: 300 });
-  driver.liftFingers({ x: 100, y: 300 });
+  driver.moveFingers({ x: 50, y: 300 }, { x: 250, y: 300 });
+  driver.liftFingers({ x: 50, y: 300 });
   driver.liftFingers();
 
   expect(driver.getEvents('verticesChange')).toEqual([]);

@@ -83,7 +83,7 @@ describe('a tap', () => {
     expect(driver.context.selectedId.get()).toBe(item.id);
   });
 
-  it('that slips less than the drag threshold moves nothing', () => {
+  it('that travels less than the drag threshold moves nothing', () => {
     const driver = createGestureDriver({ elements: [createItemElement()] });
 
     driver.dragFinger(CENTER, { x: 105, y: 50 });

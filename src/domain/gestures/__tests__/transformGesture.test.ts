@@ -148,7 +148,7 @@ describe('rotating', () => {
 describe('an interrupted drag', () => {
   const interruptions = [
     ['the system cancels it', (driver) => driver.cancelTouches()],
-    ['a second finger lands', (driver) => driver.pressFingers(CENTER, BOTTOM_RIGHT)],
+    ['a second touch starts', (driver) => driver.pressFingers(CENTER, BOTTOM_RIGHT)],
     ['its element is deleted', (driver) => driver.context.targets.set({})],
   ];
 

@@ -1,11 +1,11 @@
 import { createFurnishedDocument, createPatch } from '@test/documents';
 import { createBoard, createDocument, createNoteElement } from '@test/records';
 
-import { openWithBoard, REPOSITORIES } from './repositories';
+import { openRepositoryWithBoard, REPOSITORIES } from './repositories';
 
 describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
   describe('boards', () => {
-    it('has no boards at first', async () => {
+    it('has no boards initially', async () => {
       const repository = await openRepository();
 
       expect(await repository.listBoards()).toEqual([]);
@@ -13,13 +13,13 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
 
     it('loads a created board and its document unchanged', async () => {
       const document = createFurnishedDocument();
-      const { repository, board } = await openWithBoard(openRepository, document);
+      const { repository, board } = await openRepositoryWithBoard(openRepository, document);
 
       expect(await repository.loadBoard(board.id)).toEqual({ board, document });
     });
 
     it('returns null for an unknown board id', async () => {
-      const { repository } = await openWithBoard(openRepository);
+      const { repository } = await openRepositoryWithBoard(openRepository);
 
       expect(await repository.loadBoard('unknown')).toBeNull();
     });
@@ -33,7 +33,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('changes only the name in a rename', async () => {
-      const { repository, board, loadRecord } = await openWithBoard(openRepository);
+      const { repository, board, loadRecord } = await openRepositoryWithBoard(openRepository);
 
       await repository.renameBoard(board.id, 'Loft');
 
@@ -41,7 +41,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('keeps updatedAt and the thumbnail when it saves a viewport', async () => {
-      const { repository, board, loadRecord } = await openWithBoard(openRepository);
+      const { repository, board, loadRecord } = await openRepositoryWithBoard(openRepository);
       const viewport = { x: -12.5, y: 1 / 3, zoom: 0.05 };
 
       await repository.saveViewport(board.id, viewport);
@@ -49,8 +49,11 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
       expect(await loadRecord()).toEqual({ ...board, viewport });
     });
 
-    it('deletes one board and leaves another whole', async () => {
-      const { repository, board } = await openWithBoard(openRepository, createFurnishedDocument());
+    it('deletes one board and leaves another unchanged', async () => {
+      const { repository, board } = await openRepositoryWithBoard(
+        openRepository,
+        createFurnishedDocument(),
+      );
       const other = { board: createBoard(), document: createFurnishedDocument() };
       await repository.createBoard(other.board, other.document);
 
@@ -61,7 +64,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('ignores writes to a deleted board', async () => {
-      const { repository, board } = await openWithBoard(openRepository);
+      const { repository, board } = await openRepositoryWithBoard(openRepository);
       await repository.deleteBoard(board.id);
 
       await repository.applyPatch(board.id, createFurnishedDocument(), 2);
@@ -76,7 +79,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
 
   describe('saveThumbnailPath', () => {
     it('stores a capture of the current revision and keeps updatedAt', async () => {
-      const { repository, board, loadRecord } = await openWithBoard(openRepository);
+      const { repository, board, loadRecord } = await openRepositoryWithBoard(openRepository);
 
       const isStored = await repository.saveThumbnailPath(board, 'images/capture.png');
 
@@ -85,7 +88,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('refuses a capture made before a later edit', async () => {
-      const { repository, board, loadRecord } = await openWithBoard(openRepository);
+      const { repository, board, loadRecord } = await openRepositoryWithBoard(openRepository);
       await repository.applyPatch(board.id, createPatch([createNoteElement()]), 2);
 
       const isStored = await repository.saveThumbnailPath(board, 'images/capture.png');
@@ -97,7 +100,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
 
   describe('listImagePaths', () => {
     it('lists floor plans, product photos and thumbnails once each', async () => {
-      const { repository } = await openWithBoard(openRepository, createFurnishedDocument());
+      const { repository } = await openRepositoryWithBoard(
+        openRepository,
+        createFurnishedDocument(),
+      );
       await repository.createBoard(createBoard(), createFurnishedDocument());
 
       const imagePaths = await repository.listImagePaths();
@@ -110,7 +116,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('omits the paths of a deleted board', async () => {
-      const { repository, board } = await openWithBoard(openRepository, createFurnishedDocument());
+      const { repository, board } = await openRepositoryWithBoard(
+        openRepository,
+        createFurnishedDocument(),
+      );
 
       await repository.deleteBoard(board.id);
 

@@ -10,7 +10,7 @@ import {
   createRoomElement,
 } from '@test/records';
 
-import { openWithBoard, REPOSITORIES } from './repositories';
+import { openRepositoryWithBoard, REPOSITORIES } from './repositories';
 
 const living = createLabel({ name: 'Living' });
 const kitchen = createLabel({ name: 'Kitchen' });
@@ -27,7 +27,7 @@ function relabelItem(labelIds: string[]) {
 describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
   describe('applyPatch', () => {
     it('adds every kind of record', async () => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(openRepository);
       const document = createFurnishedDocument();
 
       await repository.applyPatch(board.id, document, 2);
@@ -36,7 +36,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('sets updatedAt and clears the thumbnail', async () => {
-      const { repository, board, loadRecord } = await openWithBoard(openRepository);
+      const { repository, board, loadRecord } = await openRepositoryWithBoard(openRepository);
 
       await repository.applyPatch(board.id, createPatch([note]), 2);
 
@@ -45,7 +45,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
 
     it('replaces the data of every kind of element', async () => {
       const document = createDocument([floorplan, room, note, item], [living, kitchen]);
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, document);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        document,
+      );
       const editedElements = [
         { ...floorplan, image: { imagePath: 'images/b.png', naturalWidth: 1, naturalHeight: 2 } },
         { ...room, room: { ...room.room, name: '', points: room.room.points.slice(1) } },
@@ -59,7 +62,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('keeps the product and labels of a moved item', async () => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, itemDocument);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        itemDocument,
+      );
       const movedItem = { ...item, x: 50 };
 
       await repository.applyPatch(board.id, createPatch([movedItem]), 2);
@@ -72,7 +78,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
       ['reduced', [kitchen.id]],
       ['empty', []],
     ])('stores %s labelIds', async (_description, labelIds) => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, itemDocument);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        itemDocument,
+      );
       const editedItem = relabelItem(labelIds);
 
       await repository.applyPatch(board.id, createPatch([editedItem]), 2);
@@ -81,7 +90,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('deletes a label and keeps the other label of its product', async () => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, itemDocument);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        itemDocument,
+      );
       const editedItem = relabelItem([kitchen.id]);
       const patch = mergePatches(createDeletionPatch([], [living.id]), createPatch([editedItem]));
 
@@ -91,7 +103,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('deletes an item and keeps its labels', async () => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, itemDocument);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        itemDocument,
+      );
 
       await repository.applyPatch(board.id, createDeletionPatch([item.id]), 2);
 
@@ -99,7 +114,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('restores a deleted item with its product and label links', async () => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, itemDocument);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        itemDocument,
+      );
       await repository.applyPatch(board.id, createDeletionPatch([item.id]), 2);
 
       await repository.applyPatch(board.id, createPatch([item]), 3);
@@ -108,7 +126,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('ignores the deletion of records that were never stored', async () => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, itemDocument);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        itemDocument,
+      );
 
       await repository.applyPatch(board.id, createDeletionPatch(['unknown'], ['unknown']), 2);
 
@@ -116,7 +137,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('swaps the names of two labels in one patch', async () => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, itemDocument);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        itemDocument,
+      );
       const swappedLabels = [
         { ...living, name: kitchen.name },
         { ...kitchen, name: living.name },
@@ -129,7 +153,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
 
     it('swaps the z of two elements in one patch', async () => {
       const document = createDocument([room, note]);
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, document);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        document,
+      );
       const swappedElements = [
         { ...room, z: note.z },
         { ...note, z: room.z },
@@ -141,7 +168,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('runs overlapping calls in the order in which they were made', async () => {
-      const { repository, board, loadDocument } = await openWithBoard(openRepository);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(openRepository);
       const movedNote = { ...note, x: 50 };
 
       const [, firstDocument, , secondDocument] = await Promise.all([
@@ -162,7 +189,10 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
       const second = createNoteElement({ id: 'c', createdAt: 20, z: 2 });
       const third = createNoteElement({ id: 'a', createdAt: 20, z: 1 });
       const document = createDocument([second, third]);
-      const { repository, board, loadDocument } = await openWithBoard(openRepository, document);
+      const { repository, board, loadDocument } = await openRepositoryWithBoard(
+        openRepository,
+        document,
+      );
       await repository.applyPatch(board.id, createPatch([{ ...second, x: 50 }, first]), 2);
 
       const { elements } = await loadDocument();
@@ -190,7 +220,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
         ],
         [{ ...living, name: text }],
       );
-      const { repository, board } = await openWithBoard(openRepository, document);
+      const { repository, board } = await openRepositoryWithBoard(openRepository, document);
       await repository.renameBoard(board.id, text);
 
       const loadedBoard = await repository.loadBoard(board.id);

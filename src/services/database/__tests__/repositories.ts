@@ -17,7 +17,7 @@ export const REPOSITORIES: [string, OpenRepository][] = [
 ];
 
 /** Opens a repository that holds one board with `document`. */
-export async function openWithBoard(
+export async function openRepositoryWithBoard(
   openRepository: OpenRepository,
   document: BoardDocument = createDocument(),
 ) {

@@ -1,17 +1,17 @@
 import { createPricedDocument } from '@test/documents';
 import { createBoard } from '@test/records';
 
-import { openWithBoard, REPOSITORIES } from './repositories';
+import { openRepositoryWithBoard, REPOSITORIES } from './repositories';
 
 describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
-  async function openWithPrices(currency: string, prices: (number | null)[]) {
-    const context = await openWithBoard(openRepository, createPricedDocument(prices));
+  async function openRepositoryWithPrices(currency: string, prices: (number | null)[]) {
+    const context = await openRepositoryWithBoard(openRepository, createPricedDocument(prices));
     await context.repository.saveSettings({ currency, snapToGrid: true });
     return context;
   }
 
   describe('settings', () => {
-    it('has no settings at first', async () => {
+    it('has no settings initially', async () => {
       const repository = await openRepository();
 
       expect(await repository.loadSettings()).toBeNull();
@@ -26,7 +26,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('keeps the currency when it saves snapToGrid', async () => {
-      const { repository } = await openWithPrices('JPY', []);
+      const { repository } = await openRepositoryWithPrices('JPY', []);
 
       await repository.saveSnapToGrid(false);
 
@@ -36,7 +36,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
 
   describe('listPrices', () => {
     it('includes zero and omits products without a price', async () => {
-      const { repository } = await openWithPrices('USD', [0, null, 1999]);
+      const { repository } = await openRepositoryWithPrices('USD', [0, null, 1999]);
 
       expect(await repository.listPrices()).toEqual([0, 1999]);
     });
@@ -44,7 +44,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
 
   describe('changeCurrency', () => {
     it('stores the currency and keeps snapToGrid', async () => {
-      const { repository } = await openWithPrices('JPY', []);
+      const { repository } = await openRepositoryWithPrices('JPY', []);
 
       await repository.changeCurrency('USD');
 
@@ -58,7 +58,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
       ['JPY', 99_999_999, 'KWD', 99_999_999_000],
       ['KWD', 99_999_998_999, 'JPY', 99_999_999],
     ])('rescales %s %d to %s %d', async (fromCurrency, priceMinor, toCurrency, expected) => {
-      const { repository } = await openWithPrices(fromCurrency, [priceMinor, null]);
+      const { repository } = await openRepositoryWithPrices(fromCurrency, [priceMinor, null]);
 
       await repository.changeCurrency(toCurrency);
 
@@ -66,7 +66,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('rescales the prices of every board', async () => {
-      const { repository } = await openWithPrices('JPY', [1]);
+      const { repository } = await openRepositoryWithPrices('JPY', [1]);
       await repository.createBoard(createBoard(), createPricedDocument([100]));
 
       await repository.changeCurrency('USD');
@@ -75,7 +75,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('rescales once when the same change is requested twice', async () => {
-      const { repository } = await openWithPrices('JPY', [500]);
+      const { repository } = await openRepositoryWithPrices('JPY', [500]);
 
       await Promise.all([repository.changeCurrency('USD'), repository.changeCurrency('USD')]);
 
@@ -83,7 +83,7 @@ describe.each(REPOSITORIES)('%s', (_name, openRepository) => {
     });
 
     it('keeps updatedAt and the thumbnail of each board', async () => {
-      const { repository, board } = await openWithPrices('JPY', [500]);
+      const { repository, board } = await openRepositoryWithPrices('JPY', [500]);
 
       await repository.changeCurrency('USD');
 

@@ -16,12 +16,12 @@ import {
 } from '@test/records';
 
 import { openSqliteRepository } from '../sqliteRepository';
-import { openWithBoard } from './repositories';
+import { openRepositoryWithBoard } from './repositories';
 
 async function openDatabase(document?: BoardDocument) {
   const statements: string[] = [];
   const connection = openNodeSqlite({ onStatement: (sql) => void statements.push(sql) });
-  const context = await openWithBoard(() => openSqliteRepository(connection), document);
+  const context = await openRepositoryWithBoard(() => openSqliteRepository(connection), document);
 
   async function recordStatements(operation: () => Promise<unknown>) {
     const startIndex = statements.length;

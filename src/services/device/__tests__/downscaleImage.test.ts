@@ -4,7 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { downscaleImage } from '../downscaleImage';
 
 jest.mock('expo-image', () => ({
-  Image: { loadAsync: jest.fn(async () => mockDecoded), clearDiskCache: jest.fn() },
+  Image: { loadAsync: jest.fn(async () => mockDecoded), clearDiskCache: jest.fn(async () => true) },
 }));
 
 jest.mock('expo-image-manipulator', () => ({
