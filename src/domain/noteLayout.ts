@@ -8,6 +8,8 @@ type NoteKind = NoteElement['kind'];
 
 // All sizes are in board units, chosen to be legible at the usual zoom of 0.35 to 0.5.
 const DEFAULT_STICKY_NOTE_HEIGHT = 180;
+/** Narrower text would break inside its words. */
+const MIN_WRAPPING_WIDTH = 200;
 export const MAX_AUTOMATIC_TEXT_WIDTH = 640;
 
 export const DEFAULT_NOTES: Record<NoteKind, Note> = {
@@ -63,9 +65,13 @@ export function calculateNoteSize(
   if (element?.locked) return { width: element.width, height: element.height };
 
   const isSticky = kind === 'note';
-  const width = isSticky
+  const preferredWidth = isSticky
     ? (element?.width ?? calculateStickyNoteWidth(text))
     : calculateMemoWidth(element, measurements);
+  const minWidth = Math.min(Math.ceil(measurements.textWidth), MIN_WRAPPING_WIDTH);
   const minHeight = element?.height ?? (isSticky ? DEFAULT_STICKY_NOTE_HEIGHT : 0);
-  return { width, height: clampSide(Math.max(minHeight, Math.ceil(measurements.contentHeight))) };
+  return {
+    width: Math.max(preferredWidth, minWidth),
+    height: clampSide(Math.max(minHeight, Math.ceil(measurements.contentHeight))),
+  };
 }

@@ -39,7 +39,7 @@ export function NoteMeasurer({ kind, note, originalNote, width, onMeasure }: Not
     <View aria-hidden style={styles.container}>
       <View style={styles.samples}>
         {renderSample('contentHeight', note, width)}
-        {kind === 'text' && renderSample('textWidth', note)}
+        {renderSample('textWidth', note)}
         {kind === 'text' && originalNote && renderSample('originalTextWidth', originalNote)}
       </View>
     </View>

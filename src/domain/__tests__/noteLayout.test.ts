@@ -73,3 +73,15 @@ describe('calculateNoteSize for an element of 200 × 100', () => {
     expect(calculateNoteSize({ kind: 'text', text, element }, measurements)).toEqual(size);
   });
 });
+
+it.each([
+  ['note', 90, 90],
+  ['note', 900, 200],
+  ['text', 900, 200],
+])('widens a 10-unit %s with a text width of %d to %d', (kind, textWidth, expectedWidth) => {
+  const element = createNoteElement({ kind, width: 10, height: 10 });
+
+  const size = calculateNoteSize({ kind, text, element }, createMeasurements({ textWidth }));
+
+  expect(size.width).toBe(expectedWidth);
+});
