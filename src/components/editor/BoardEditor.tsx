@@ -16,6 +16,7 @@ import { isDrawingAtom } from '@/store/roomDraft';
 import { Canvas } from '../canvas/Canvas';
 import { ImportProgress } from '../images/ImportProgress';
 import { PermissionSheet } from '../images/PermissionSheet';
+import { NotSavedBanner } from '../NotSavedBanner';
 import { RoomShapeSheet } from '../room/RoomShapeSheet';
 import { BoardSummary } from './BoardSummary';
 import { DrawingPanel } from './DrawingPanel';
@@ -67,6 +68,7 @@ export function BoardEditor({ boardName }: { boardName: string }) {
         <View style={styles.fill}>
           <Canvas values={canvasValues} />
           <View style={[styles.controls, hasRail && { right, bottom }]}>
+            <NotSavedBanner />
             {!isDrawing && !hasRail && <HistoryButtons position="floating" />}
             <VisibleArea>
               {isBoardEmpty && !isDrawing && !floorplanImport.isProcessing && (

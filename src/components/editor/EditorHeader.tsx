@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, layout, spacing } from '@/theme';
 
-import { NotSavedBanner } from '../NotSavedBanner';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -18,6 +19,7 @@ interface EditorHeaderProps {
 
 export function EditorHeader({ title, subtitle, children, onBack }: EditorHeaderProps) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const { top, left, right } = useSafeAreaInsets();
 
   return (
@@ -43,7 +45,7 @@ export function EditorHeader({ title, subtitle, children, onBack }: EditorHeader
         </View>
         {children}
       </View>
-      <NotSavedBanner />
+      {isFocused && <DoubleTapGuard />}
     </View>
   );
 }

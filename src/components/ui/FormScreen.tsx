@@ -7,6 +7,7 @@ import { contentColumn, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { DiscardGuard } from './DiscardGuard';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ModalHeader } from './ModalHeader';
 import { Screen } from './Screen';
 
@@ -36,6 +37,7 @@ export function FormScreen({ title, isDirty, onSave, children }: FormScreenProps
           {children}
         </View>
       </KeyboardAwareScrollView>
+      <DoubleTapGuard />
       <DiscardGuard isDirty={isDirty} />
     </Screen>
   );

@@ -12,6 +12,7 @@ import Animated, {
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { createThemedStyles, motion } from '@/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useRegisterOverlay } from './OverlayHost';
 
 /** `progress` runs from 0 (closed) to 1 (open). */
@@ -93,6 +94,7 @@ function OverlayLayer({ isVisible, onClose, onExit, children }: OverlayLayerProp
       >
         <Animated.View style={[styles.scrim, scrimStyle]} />
         {children(progress)}
+        <DoubleTapGuard />
       </View>
     </Portal>
   );

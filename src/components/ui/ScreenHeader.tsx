@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { contentColumn, layout, spacing } from '@/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,6 +17,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, action }: ScreenHeaderProps) {
   const closeScreen = useCloseScreen();
+  const isFocused = useIsFocused();
 
   return (
     <View style={styles.header}>
@@ -29,6 +32,7 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps) {
         {title}
       </Text>
       {action}
+      {isFocused && <DoubleTapGuard />}
     </View>
   );
 }

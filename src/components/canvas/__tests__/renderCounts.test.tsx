@@ -11,11 +11,14 @@ import {
 } from '@test/canvasTouches';
 import { createDocument, createItemElement } from '@test/records';
 import { renderComponent } from '@test/render';
+import { advanceTime } from '@test/timers';
 
 import { BoardEditor } from '../../editor/BoardEditor';
 import { ElementContent } from '../elements/ElementContent';
 
 jest.mock('../elements/ElementContent', () => ({ ElementContent: jest.fn(() => null) }));
+
+const MOUNT_TIMERS_DURATION_MS = 500;
 
 const createPoint = (x) => ({ x, y: 50 });
 
@@ -29,6 +32,7 @@ async function renderBoard() {
     { document: createDocument(items) },
   );
   await layOutCanvas();
+  await advanceTime(MOUNT_TIMERS_DURATION_MS);
   return { items, onCommit };
 }
 
