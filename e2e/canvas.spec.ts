@@ -1,4 +1,4 @@
-import { addPoints, rotatePoint } from '@/domain/geometry/point';
+import { addPoints, rotatePoint, subtractPoints } from '@/domain/geometry/point';
 
 import { addProduct, SOFA } from './support/products';
 import { relaunchApp } from './support/relaunch';
@@ -13,6 +13,7 @@ import {
 } from './support/steps';
 import { expect, test } from './support/test';
 
+const HEADER_HEIGHT = 61;
 const OFFSET = { x: 60, y: -40 };
 
 async function expectBounds(element, { x, y, width, height }) {
@@ -148,6 +149,18 @@ test.describe('with one sticky note', () => {
     await relaunchApp(page);
 
     await expectBounds(note, { ...bounds, ...addPoints(bounds, OFFSET) });
+  });
+
+  test('rotating the window keeps the centre of the canvas', async ({ page }) => {
+    const measureOffset = async () =>
+      subtractPoints(await measureCenter(note), await measureCenter(page.getByTestId('canvas')));
+    const { x, y } = await measureOffset();
+    const { width, height } = page.viewportSize();
+
+    await page.setViewportSize({ width: height, height: width });
+
+    await expect(page.getByTestId('canvas')).toHaveCSS('height', `${width - HEADER_HEIGHT}px`);
+    await expect.poll(measureOffset).toEqual({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
   });
 
   test('the zoom button centres the content in the visible area', async ({ page, touch }) => {

@@ -10,6 +10,9 @@ export const selectedElementAtom = atom((get) => {
   return elementId === null ? null : (get(documentAtom).elements.get(elementId) ?? null);
 });
 
+/** The element last touched. It gets its animated style before a drag has selected it. */
+export const pressedElementIdAtom = atom<string | null>(null);
+
 /** The latest attempt to drag a locked element. Each attempt is a new object. */
 export const lockedDragAtom = atom<{ readonly elementId: string } | null>(null);
 

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useCanvasGesture } from '@/hooks/canvas/useCanvasGesture';
+import { useCanvasResize } from '@/hooks/canvas/useCanvasResize';
 import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 import { isDrawingAtom } from '@/store/roomDraft';
 import { boardColors } from '@/theme';
@@ -23,6 +24,7 @@ export function Canvas({ values }: { values: CanvasValues }) {
   const { viewport, selection, vertices } = values;
   const isDrawing = useAtomValue(isDrawingAtom);
   const gesture = useCanvasGesture(values);
+  const handleLayout = useCanvasResize(viewport);
 
   const boardStyle = useAnimatedStyle(() => {
     const { x, y, zoom } = viewport.get();
@@ -30,18 +32,20 @@ export function Canvas({ values }: { values: CanvasValues }) {
   });
 
   return (
-    <View testID="canvas" style={styles.canvas}>
+    <View testID="canvas" onLayout={handleLayout} style={styles.canvas}>
       <DotGrid viewport={viewport} />
       <Animated.View style={[styles.board, boardStyle]}>
         <ElementLayer selection={selection} />
         <DraftFill />
-        <LockBadges viewport={viewport} />
       </Animated.View>
       {isDrawing ? (
         <DraftOutline viewport={viewport} vertices={vertices} />
       ) : (
         <SelectionOverlay values={values} />
       )}
+      <Animated.View style={[styles.board, boardStyle]}>
+        <LockBadges viewport={viewport} />
+      </Animated.View>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>

@@ -27,7 +27,8 @@ const UNLOCKED_ACTIONS = [
 interface CanvasElementProps extends ElementContentProps {
   /** The parent's layout points per board unit. */
   layoutScale: number;
-  /** `null` unless this element is selected. */
+  isSelected: boolean;
+  /** `null` unless this element is selected or pressed. */
   selection: CanvasValues['selection'] | null;
   onAccessibilityAction: (element: BoardElement, actionName: string) => void;
 }
@@ -37,6 +38,7 @@ export const CanvasElement = memo(function CanvasElement({
   layoutScale,
   rasterScale,
   captionZoom,
+  isSelected,
   selection,
   onAccessibilityAction,
 }: CanvasElementProps) {
@@ -53,7 +55,7 @@ export const CanvasElement = memo(function CanvasElement({
         accessible
         role="button"
         aria-label={getAccessibleName(element)}
-        aria-selected={selection !== null}
+        aria-selected={isSelected}
         accessibilityActions={element.locked ? LOCKED_ACTIONS : UNLOCKED_ACTIONS}
         onAccessibilityAction={(event) =>
           onAccessibilityAction(element, event.nativeEvent.actionName)

@@ -13,7 +13,7 @@ export type ElementAnimatedStyle = ReturnType<
 interface ElementAnimatorProps {
   elementId: string;
   frame: Frame;
-  /** `null` while the element is not selected, so that its style depends on no shared value. */
+  /** `null` while the element is not active, so that its style depends on no shared value. */
   selection: CanvasValues['selection'] | null;
   onStyleCreate: (style: ElementAnimatedStyle) => void;
 }

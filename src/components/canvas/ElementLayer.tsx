@@ -6,7 +6,7 @@ import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 import { useElementAccessibility } from '@/hooks/canvas/useElementAccessibility';
 import { layersAtom } from '@/store/openBoard';
 import { adjustedRoomIdAtom } from '@/store/roomDraft';
-import { selectedElementIdAtom } from '@/store/selection';
+import { pressedElementIdAtom, selectedElementIdAtom } from '@/store/selection';
 import { viewportAtom } from '@/store/viewport';
 
 import { CanvasElement } from './CanvasElement';
@@ -17,6 +17,7 @@ export function ElementLayer({ selection }: Pick<CanvasValues, 'selection'>) {
   const layers = useAtomValue(layersAtom);
   const viewport = useAtomValue(viewportAtom);
   const selectedElementId = useAtomValue(selectedElementIdAtom);
+  const pressedElementId = useAtomValue(pressedElementIdAtom);
   const adjustedRoomId = useAtomValue(adjustedRoomIdAtom);
   const { width, height, scale } = useWindowDimensions();
   const handleAccessibilityAction = useElementAccessibility();
@@ -34,7 +35,10 @@ export function ElementLayer({ selection }: Pick<CanvasValues, 'selection'>) {
           layoutScale={layoutScale}
           rasterScale={rasterScale}
           captionZoom={captionZoom}
-          selection={element.id === selectedElementId ? selection : null}
+          isSelected={element.id === selectedElementId}
+          selection={
+            element.id === selectedElementId || element.id === pressedElementId ? selection : null
+          }
           onAccessibilityAction={handleAccessibilityAction}
         />
       ))}

@@ -6,6 +6,7 @@ import {
   getBounds,
   getCenter,
   getCorners,
+  getRectDistance,
   isPointInFrame,
   isPointInRect,
   RELATIVE_CORNERS,
@@ -18,6 +19,8 @@ export const HANDLE_HIT_SIZE = 44;
 /** Inside the frame a corner is hit only this close, so that a small element can be dragged. */
 const INNER_CORNER_HIT_RADIUS = 12;
 const BUTTON_DISTANCE = 34;
+/** An element under the toolbars keeps its buttons. One further away than this has none. */
+const MAX_BUTTON_ELEMENT_DISTANCE = 120;
 
 export type Handle =
   { readonly type: 'move' | 'rotate' } | { readonly type: 'resize'; readonly corner: Point };
@@ -43,12 +46,16 @@ function findButtonRowCenter(bounds: Rect, buttonCount: number, visibleArea: Rec
 }
 
 /** A resize button joins the move and rotate buttons when no corner is inside `visibleArea`. */
+function listButtonTypes(corners: readonly Point[], visibleArea: Rect): Handle['type'][] {
+  if (getRectDistance(getBounds(corners), visibleArea) > MAX_BUTTON_ELEMENT_DISTANCE) return [];
+  const hasVisibleCorner = corners.some((corner) => isPointInRect(corner, visibleArea));
+  return hasVisibleCorner ? ['move', 'rotate'] : ['move', 'resize', 'rotate'];
+}
+
 export function calculateHandleLayout(screenFrame: Frame, visibleArea: Rect): HandleLayout {
   const frame = expandFrame(screenFrame, HANDLE_HIT_SIZE);
   const corners = getCorners(frame);
-  const types: Handle['type'][] = corners.some((corner) => isPointInRect(corner, visibleArea))
-    ? ['move', 'rotate']
-    : ['move', 'resize', 'rotate'];
+  const types = listButtonTypes(corners, visibleArea);
   const { x, y } = findButtonRowCenter(getBounds(corners), types.length, visibleArea);
   const buttons = types.map((type, index) => ({
     type,

@@ -74,3 +74,14 @@ export function clampCenter(center: Point, size: Size, area: Rect): Point {
     y: clampValue(center.y, area.y + size.height / 2, area.y + area.height - size.height / 2),
   };
 }
+
+/** Returns the gap between two rectangles along the axis on which it is larger, or 0 if they overlap. */
+export function getRectDistance(first: Rect, second: Rect): number {
+  return Math.max(
+    0,
+    first.x - second.x - second.width,
+    second.x - first.x - first.width,
+    first.y - second.y - second.height,
+    second.y - first.y - first.height,
+  );
+}

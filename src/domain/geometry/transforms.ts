@@ -3,7 +3,7 @@
 import { MAX_ELEMENT_SIDE, MIN_ELEMENT_SIDE } from '../limits';
 import { clampSide, createRectAround, getCenter, getFrame } from './frame';
 import { addPoints, clampValue, rotateVector } from './point';
-import { snapPoint, snapRotation, snapValue } from './snapping';
+import { GRID_STEP, snapPoint, snapRotation, snapValue } from './snapping';
 import type { Frame, Point, Size } from './types';
 
 export function moveFrame(frame: Frame, offset: Point, snapToGrid: boolean): Frame {
@@ -30,17 +30,21 @@ interface ResizeOptions {
 }
 
 function constrainSize(original: Size, requested: Size, options: ResizeOptions): Size {
-  const snapSide = (side: number) => (options.snapToGrid ? snapValue(side) : side);
+  const snapSide = (side: number, originalSide: number) => {
+    if (!options.snapToGrid) return side;
+    // A side that is not being dragged keeps its length, even if that is off the grid.
+    return Math.abs(side - originalSide) < GRID_STEP / 2 ? originalSide : snapValue(side);
+  };
   if (!options.keepAspectRatio) {
     return {
-      width: clampSide(snapSide(requested.width)),
-      height: clampSide(snapSide(requested.height)),
+      width: clampSide(snapSide(requested.width, original.width)),
+      height: clampSide(snapSide(requested.height, original.height)),
     };
   }
   // Projects the requested size onto the original diagonal.
   const { width, height } = original;
   const factor = (requested.width * width + requested.height * height) / (width ** 2 + height ** 2);
-  return scaleSize(original, snapSide(width * factor) / width);
+  return scaleSize(original, snapSide(width * factor, width) / width);
 }
 
 /** Moves `corner`, one of `RELATIVE_CORNERS`, by `offset` and holds the opposite corner fixed. */

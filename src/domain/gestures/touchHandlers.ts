@@ -28,6 +28,7 @@ function startDragSession(context: GestureContext, startPoint: Point): void {
     : resolveSelectionDrag(context, startPoint);
   const startViewport = context.viewport.get();
   context.session.set({ phase: 'pressed', startPoint, startViewport, drag });
+  if (drag.type === 'transform') context.emitEvent({ type: 'press', elementId: drag.target.id });
 }
 
 function updateDragSession(context: GestureContext, session: DragSession, point: Point): void {

@@ -41,6 +41,7 @@ export type GestureSession = DragSession | PinchSession;
 
 /** What gestures report to React. Between a drag's start and end, they report only `rotationSnap`. */
 export type CanvasEvent =
+  | { readonly type: 'press'; readonly elementId: string }
   | { readonly type: 'select'; readonly elementId: string | null }
   | { readonly type: 'transform'; readonly transform: TransformPreview }
   | { readonly type: 'rotationSnap' }

@@ -4,7 +4,7 @@ import { transformElement } from '@/domain/actions/element';
 import type { CanvasEvent } from '@/domain/gestures/types';
 import { triggerImpactHaptic, triggerSelectionHaptic } from '@/services/haptics';
 import { showToast } from '@/services/toasts';
-import { lockedDragAtom, selectedElementIdAtom } from '@/store/selection';
+import { lockedDragAtom, pressedElementIdAtom, selectedElementIdAtom } from '@/store/selection';
 import { saveViewportAtom } from '@/store/viewport';
 
 import { useCommitAction } from '../useCommitAction';
@@ -12,6 +12,7 @@ import { useRoomDrawing } from '../useRoomDrawing';
 
 /** Returns the function that applies a gesture's events to the store. */
 export function useCanvasEventHandler() {
+  const setPressedElementId = useSetAtom(pressedElementIdAtom);
   const setSelectedElementId = useSetAtom(selectedElementIdAtom);
   const setLockedDrag = useSetAtom(lockedDragAtom);
   const saveViewport = useSetAtom(saveViewportAtom);
@@ -20,6 +21,9 @@ export function useCanvasEventHandler() {
 
   return (event: CanvasEvent): void => {
     switch (event.type) {
+      case 'press':
+        setPressedElementId(event.elementId);
+        break;
       case 'select':
         setSelectedElementId(event.elementId);
         if (event.elementId !== null) triggerSelectionHaptic();

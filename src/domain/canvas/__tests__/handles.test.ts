@@ -19,12 +19,13 @@ it('puts the buttons above an element at the bottom of the visible area', () => 
 it.each([
   ['larger than the screen', { x: -4000, y: -4000, width: 9000, height: 9000 }],
   ['past the left edge', { x: -190 }],
-  ['under the toolbar', { y: 700 }],
+  ['under the toolbar', { y: 650 }],
 ])('keeps whole buttons visible for an element %s', (_, overrides) => {
   const insetArea = { x: 22, y: 82, width: 346, height: 456 };
 
   const { buttons } = calculateHandleLayout({ ...FRAME, ...overrides }, VISIBLE_AREA);
 
+  expect(buttons).not.toHaveLength(0);
   expect(buttons.filter(({ center }) => !isPointInRect(center, insetArea))).toEqual([]);
 });
 
@@ -35,4 +36,8 @@ it.each([
   const layout = calculateHandleLayout(FRAME, VISIBLE_AREA);
 
   expect(findHandleAtPoint(layout, { x, y: 200 })).toEqual(expectedHandle);
+});
+
+it('has no buttons for an element far off screen', () => {
+  expect(calculateHandleLayout({ ...FRAME, x: 900 }, VISIBLE_AREA).buttons).toEqual([]);
 });

@@ -106,6 +106,14 @@ describe('resizing', () => {
     expect(driver.getCommittedFrame()).toMatchObject({ width: 230, height: 120 });
   });
 
+  it('keeps an off-grid side that is not dragged with grid snap on', () => {
+    const driver = createSelectedDriver(createNoteElement({ height: 208 }), { snapToGrid: true });
+
+    driver.dragFinger({ x: 200, y: 208 }, { x: 234, y: 210 });
+
+    expect(driver.getCommittedFrame()).toMatchObject({ width: 230, height: 208 });
+  });
+
   it('follows the resize button of an element whose corners are off screen', () => {
     const note = createNoteElement({ x: -2000, y: -2000, width: 4000, height: 4000 });
     const driver = createSelectedDriver(note);
