@@ -13,6 +13,10 @@ const lightColors = {
   danger: '#B3261E',
   sheetHandle: '#C9BFB0',
   toggleThumb: '#FFFDF9',
+  // Dark in both themes, because most toasts appear over the board, which is always light.
+  toast: '#2F2118',
+  errorToast: '#B3261E',
+  onToast: '#FFFDF9',
   scrim: 'rgba(47, 33, 24, 0.5)',
 };
 
@@ -53,6 +57,9 @@ export const darkTheme: Theme = {
     danger: '#F4A097',
     sheetHandle: '#584B3F',
     toggleThumb: '#FFFDF9',
+    toast: '#4A3C31',
+    errorToast: '#A3342B',
+    onToast: '#FFFDF9',
     scrim: 'rgba(10, 6, 3, 0.65)',
   },
   shadows: {

@@ -7,14 +7,16 @@ import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { saveStatusAtom } from '@/store/saveQueue';
 import { createThemedStyles, layout, motion, radius, spacing, typography, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 
-/** Clears a screen's header and the editor's Undo and Redo buttons below it. */
-const TOP_OFFSET = layout.headerHeight + layout.minTouchTarget + spacing.xxl;
-/** The not-saved banner pushes those buttons down by its height. */
+const HEADER_OFFSET = layout.headerHeight + spacing.md;
+/** In a narrow window the editor's Undo and Redo buttons float below the header. */
+const HISTORY_BUTTONS_OFFSET = layout.minTouchTarget + spacing.md;
+/** The height of the not-saved banner. */
 const BANNER_OFFSET = 60;
 
 const ANIMATION = {
@@ -27,19 +29,24 @@ export function ToastHost() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isBannerVisible = useAtomValue(saveStatusAtom) === 'failed';
+  const isWideLayout = useIsWideLayout();
+  const offset =
+    HEADER_OFFSET +
+    (isWideLayout ? 0 : HISTORY_BUTTONS_OFFSET) +
+    (isBannerVisible ? BANNER_OFFSET : 0);
 
   return (
     <Toaster
       position="top-center"
-      offset={insets.top + TOP_OFFSET + (isBannerVisible ? BANNER_OFFSET : 0)}
+      offset={insets.top + offset}
       // On iOS the full-window overlay would confine VoiceOver to the toast.
       fullWindowOverlay={false}
       animation={ANIMATION}
       ToastWrapper={ToastWrapper}
       icons={{
-        info: <Icon icon={Info} size={18} color="background" />,
-        loading: <ActivityIndicator color={colors.background} />,
-        error: <Icon icon={CircleAlert} size={18} color="background" />,
+        info: <Icon icon={Info} size={18} color="onToast" />,
+        loading: <ActivityIndicator color={colors.onToast} />,
+        error: <Icon icon={CircleAlert} size={18} color="onToast" />,
       }}
       styles={{ toastContainer: styles.container }}
       toastOptions={{
@@ -69,12 +76,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.sheet,
-    backgroundColor: colors.text,
+    backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
-  errorToast: { backgroundColor: colors.danger },
+  errorToast: { backgroundColor: colors.errorToast },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // -1 sizes to the content and still shrinks, so the toast is as wide as its message.
   textContainer: { flex: -1 },
-  message: { ...typography.label, color: colors.background },
+  message: { ...typography.label, color: colors.onToast },
 }));

@@ -31,8 +31,8 @@ describe.each([
     ...TEXT_TOKENS.flatMap((text) => BACKGROUND_TOKENS.map((background) => ({ text, background }))),
     { text: 'onPrimary', background: 'primary' },
     { text: 'onPrimary', background: 'danger' },
-    { text: 'background', background: 'text' },
-    { text: 'background', background: 'danger' },
+    { text: 'onToast', background: 'toast' },
+    { text: 'onToast', background: 'errorToast' },
   ] as const)('has 4.5:1 contrast for $text on $background', ({ text, background }) => {
     const contrast = calculateContrast(colors[text], colors[background]);
 
@@ -41,6 +41,12 @@ describe.each([
 
   it.each(['background', 'surface'] as const)('has 3:1 contrast for inputBorder on %s', (token) => {
     const contrast = calculateContrast(colors.inputBorder, colors[token]);
+
+    expect(contrast).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
+  });
+
+  it.each(['toast', 'errorToast'] as const)('has 3:1 contrast for %s on the canvas', (token) => {
+    const contrast = calculateContrast(colors[token], boardColors.canvas);
 
     expect(contrast).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
   });
