@@ -11,6 +11,7 @@ import { boardColors } from '@/theme';
 
 import { BoardPreview } from '../canvas/BoardPreview';
 import { EmptyThumbnail } from './EmptyThumbnail';
+import { ThumbnailPlaceholder } from './ThumbnailPlaceholder';
 
 /** Longer than the transition back from the editor, so that the view is painted and on screen. */
 const CAPTURE_DELAY_MS = 500;
@@ -29,7 +30,7 @@ export function DrawnThumbnail({ boardId, size }: { boardId: string; size: Size 
     });
   }, [boardId, loadBoard, shouldLoad]);
 
-  if (!loadedBoard) return null;
+  if (!loadedBoard) return <ThumbnailPlaceholder />;
   if (loadedBoard.document.elements.size === 0) return <EmptyThumbnail size={size} />;
   return isFocused && <CapturedPreview loadedBoard={loadedBoard} size={size} />;
 }

@@ -90,6 +90,14 @@ describe('BoardThumbnail', () => {
     expect(screen.getByTestId('empty-thumbnail')).toBeOnTheScreen();
   });
 
+  it('shows ThumbnailPlaceholder while the board is not loaded', async () => {
+    jest.mocked(useIsFocused).mockReturnValue(false);
+
+    await renderThumbnail();
+
+    expect(screen.getByTestId('thumbnail-placeholder')).toBeOnTheScreen();
+  });
+
   it('does not load the board while another screen is focused', async () => {
     jest.mocked(useIsFocused).mockReturnValue(false);
 
