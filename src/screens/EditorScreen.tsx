@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { BoardEditor } from '@/components/editor/BoardEditor';
 import { EditorHeader } from '@/components/editor/EditorHeader';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
 import { useBoardSession } from '@/hooks/useBoardSession';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { ScreenProps } from '@/navigation/types';
@@ -29,12 +30,14 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   }
 
   return (
-    <ErrorState
-      title="Couldn't open this board"
-      message="Nothing has been changed or removed. Try again in a moment."
-      onRetry={retryLoad}
-      onBack={closeScreen}
-    />
+    <Screen>
+      <ErrorState
+        title="Couldn't open this board"
+        message="Nothing has been deleted. Try again."
+        onRetry={retryLoad}
+        onBack={closeScreen}
+      />
+    </Screen>
   );
 }
 

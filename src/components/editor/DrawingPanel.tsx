@@ -31,7 +31,7 @@ import { Text } from '../ui/Text';
 function formatHint(vertexCount: number): string {
   if (vertexCount === 0) return 'Pinch to zoom in for precision';
   if (vertexCount < MIN_VERTEX_COUNT) return `Tap at least ${MIN_VERTEX_COUNT - vertexCount} more`;
-  return `${vertexCount} corners · drag one to adjust it`;
+  return `${vertexCount} corners · drag to adjust`;
 }
 
 export function DrawingPanel() {

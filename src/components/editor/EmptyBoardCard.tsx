@@ -12,14 +12,15 @@ import { Text } from '../ui/Text';
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 740;
 
 export function EmptyBoardCard({ onAddFloorplan }: { onAddFloorplan: () => void }) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_ILLUSTRATED_WINDOW_HEIGHT * Math.max(1, fontScale);
 
   return (
     <Card style={styles.card}>
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <PlanIllustration />}
+      {!isCompact && <PlanIllustration />}
       <Text
         role="heading"
-        variant="title"
+        variant={isCompact ? 'heading' : 'title'}
         maxFontSizeMultiplier={layout.maxBarFontScale}
         style={styles.text}
       >
@@ -35,6 +36,7 @@ export function EmptyBoardCard({ onAddFloorplan }: { onAddFloorplan: () => void 
       <Button
         label="Add floor plan"
         icon={ImagePlus}
+        size={isCompact ? 'small' : 'large'}
         onPress={onAddFloorplan}
         style={styles.button}
       />

@@ -71,7 +71,7 @@ export function SelectionMenu({ onEdit }: { onEdit: (element: BoardElement) => v
           label="Bring forward"
           disabled={!canBringForward}
           onPress={() => commitAction(reorderElement(id, 'forward'))}
-          style={styles.button}
+          style={[styles.button, styles.reorderButton]}
         />
         <ToolButton
           icon={SendToBack}
@@ -79,7 +79,7 @@ export function SelectionMenu({ onEdit }: { onEdit: (element: BoardElement) => v
           label="Send backward"
           disabled={!canSendBackward}
           onPress={() => commitAction(reorderElement(id, 'backward'))}
-          style={styles.button}
+          style={[styles.button, styles.reorderButton]}
         />
         <ToolButton
           icon={locked ? LockOpen : Lock}
@@ -118,5 +118,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  button: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
+  button: { flex: 1, gap: 2 },
+  // Keeps the two longest captions apart on the narrowest phone.
+  reorderButton: { minWidth: 56 },
 }));

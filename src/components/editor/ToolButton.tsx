@@ -46,7 +46,7 @@ export function ToolButton({
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
-        style={tile !== 'none' && styles.tileCaption}
+        style={styles.caption}
       >
         {caption}
       </Text>
@@ -72,6 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   muted: { backgroundColor: colors.surfaceMuted },
   primary: { backgroundColor: colors.primary },
-  // Tiles are evenly spaced, so a long caption overhangs its button beside a shorter one.
-  tileCaption: { minWidth: 70, textAlign: 'center', pointerEvents: 'none' },
+  // Buttons are evenly spaced, so a long caption overhangs its button beside a shorter one.
+  caption: { minWidth: 70, textAlign: 'center', pointerEvents: 'none' },
 }));
