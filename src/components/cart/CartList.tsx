@@ -43,6 +43,7 @@ export function CartList({ groups }: { groups: readonly CartGroup[] }) {
       keyExtractor={getCellKey}
       getItemType={getCellType}
       renderItem={renderCell}
+      contentContainerStyle={styles.content}
       // By default, a group inserted at the top would stay scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
     />
@@ -50,5 +51,6 @@ export function CartList({ groups }: { groups: readonly CartGroup[] }) {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
   cell: { ...contentColumn, paddingHorizontal: spacing.lg },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { CartLine } from '@/domain/cart';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
@@ -13,6 +13,10 @@ import { SpringPressable } from '../ui/SpringPressable';
 import { Text } from '../ui/Text';
 
 const IMAGE_SIZE = 60;
+/** At the default text size. With less room, the text moves below the image. */
+const MIN_TEXT_WIDTH = 140;
+/** At the default text size. With less room, the amount moves below the name. */
+const MIN_NAME_WIDTH = 80;
 
 interface CartRowProps extends CartLine {
   /** The rows of a group are separate list cells that together draw one card. */
@@ -30,6 +34,7 @@ export const CartRow = memo(function CartRow({
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatAmount } = useMoneyFormat();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View
@@ -48,13 +53,13 @@ export const CartRow = memo(function CartRow({
             height={IMAGE_SIZE}
           />
         </View>
-        <View style={styles.text}>
+        <View style={[styles.flexible, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <View style={styles.headline}>
             <Text
               variant="bodyStrong"
               color={product.includeInTotal ? 'text' : 'textSecondary'}
               numberOfLines={1}
-              style={styles.name}
+              style={[styles.flexible, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
             >
               {product.name}
             </Text>
@@ -97,16 +102,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  content: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  content: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: spacing.md },
   excludedImage: { opacity: 0.5 },
-  text: { flex: 1 },
-  // An amount that leaves the name less than its basis moves to a line of its own.
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-  },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   details: {
     flexGrow: 1,
     justifyContent: 'center',

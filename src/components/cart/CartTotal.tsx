@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatItemCount } from '@/domain/cart';
@@ -10,14 +10,18 @@ import { contentColumn, createThemedStyles, layout, radius, spacing } from '@/th
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** The most characters that fit across the narrowest phone at the full font size. */
-const MAX_FULL_SIZE_LENGTH = 14;
+/** Approximate widths at the default text size: the caption, and a character of a full-size total. */
+const CAPTION_WIDTH = 136;
+const CHARACTER_WIDTH = 15;
 
 export function CartTotal() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { itemCount, includedItemCount, formattedTotal } = useCartSummary();
-  const isLongTotal = formattedTotal.length > MAX_FULL_SIZE_LENGTH;
+  const { width, fontScale } = useWindowDimensions();
+  const rowWidth = Math.min(width, layout.maxContentWidth) - 2 * spacing.xl;
+  const isLongTotal =
+    (CAPTION_WIDTH + formattedTotal.length * CHARACTER_WIDTH) * fontScale > rowWidth;
   useAnnouncement(`Grand total ${formattedTotal}`);
 
   return (
@@ -47,7 +51,7 @@ export function CartTotal() {
           maxFontSizeMultiplier={layout.maxBarFontScale}
           style={styles.noteText}
         >
-          Products with several labels are counted once.
+          Items with several labels are counted once.
         </Text>
       </View>
     </View>

@@ -8,6 +8,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.6,
   heading: 1.8,
   amountLarge: 1.3,
+  // An amount cannot wrap, and at this scale the largest one fills the narrowest phone.
+  amount: 2,
 };
 
 interface TextProps extends NativeTextProps {

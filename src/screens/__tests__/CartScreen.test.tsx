@@ -51,7 +51,7 @@ describe('CartScreen', () => {
     await openCart([sofa, fridge]);
 
     expect(screen.getByTestId('grand-total')).toHaveTextContent('$2,390.00');
-    expect(screen.getByText('Products with several labels are counted once.')).toBeOnTheScreen();
+    expect(screen.getByText('Items with several labels are counted once.')).toBeOnTheScreen();
   });
 
   it.each([
