@@ -32,7 +32,8 @@ export function LabelsScreen() {
 
   const createButton = (
     <Button
-      label="Create label"
+      label={isEmpty ? 'Create label' : 'Create'}
+      aria-label="Create label"
       icon={Plus}
       size={isEmpty ? 'large' : 'small'}
       disabled={isAtLimit}

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { useController, type Control } from 'react-hook-form';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ProductFormValues } from '@/domain/product/productForm';
 import type { SymbolId } from '@/domain/symbols';
@@ -17,6 +17,8 @@ import { SpringPressable } from '../ui/SpringPressable';
 import { ProductImage } from './ProductImage';
 
 const PREVIEW_SIZE = 104;
+/** At the default text size. With less room, the buttons move below the preview. */
+const MIN_BUTTON_WIDTH = 136;
 
 interface PhotoFieldProps {
   control: Control<ProductFormValues>;
@@ -28,6 +30,7 @@ interface PhotoFieldProps {
 export function PhotoField({ control, symbolId, imageImport }: PhotoFieldProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { importImage, isProcessing, deniedSource, dismissDenial } = imageImport;
   const { field: imagePath } = useController({ control, name: 'imagePath' });
   const { field: aspectRatio } = useController({ control, name: 'newPhotoAspectRatio' });
@@ -70,7 +73,7 @@ export function PhotoField({ control, symbolId, imageImport }: PhotoFieldProps) 
           </SpringPressable>
         )}
       </View>
-      <View style={styles.sources}>
+      <View style={[styles.sources, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}>
         <Button
           label={hasPhoto ? 'Replace photo' : 'Choose photo'}
           icon={Images}
@@ -92,8 +95,8 @@ export function PhotoField({ control, symbolId, imageImport }: PhotoFieldProps) 
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  sources: { flex: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.md },
+  sources: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   progress: {
     ...StyleSheet.absoluteFill,
     borderRadius: radius.card,

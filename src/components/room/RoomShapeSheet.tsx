@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { RoomShape } from '@/domain/records';
-import { boardColors, radius, spacing } from '@/theme';
+import { boardColors, layout, radius, spacing } from '@/theme';
 
 import { Sheet } from '../ui/Sheet';
 import { SpringPressable } from '../ui/SpringPressable';
@@ -32,7 +32,11 @@ export function RoomShapeSheet({ isVisible, onSelect, onClose }: RoomShapeSheetP
             <View aria-hidden style={styles.picture}>
               <RoomShapePicture shape={shape} />
             </View>
-            <Text variant="label" style={styles.label}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={layout.maxBarFontScale}
+              style={styles.label}
+            >
               {label}
             </Text>
           </SpringPressable>

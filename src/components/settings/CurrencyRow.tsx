@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Currency } from '@/domain/money/currencies';
 import { getCurrencySign } from '@/domain/money/formatMoney';
@@ -10,6 +10,9 @@ import { Icon } from '../ui/Icon';
 import { SpringPressable } from '../ui/SpringPressable';
 import { Text } from '../ui/Text';
 
+/** Fits the widest code at the default text size, so that the names line up. */
+const CODE_TILE_WIDTH = 52;
+
 interface CurrencyRowProps {
   currency: Currency;
   isSelected: boolean;
@@ -19,6 +22,7 @@ interface CurrencyRowProps {
 export function CurrencyRow({ currency: { code, name }, isSelected, onSelect }: CurrencyRowProps) {
   const styles = useStyles();
   const { locale } = useServices();
+  const tileSize = { minWidth: CODE_TILE_WIDTH * useWindowDimensions().fontScale };
   const sign = getCurrencySign(code, locale.languageTag);
 
   return (
@@ -30,7 +34,7 @@ export function CurrencyRow({ currency: { code, name }, isSelected, onSelect }: 
       onPress={() => onSelect(code)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <View style={[styles.codeTile, isSelected && styles.selectedCodeTile]}>
+      <View style={[styles.codeTile, tileSize, isSelected && styles.selectedCodeTile]}>
         <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
           {code}
         </Text>
@@ -58,7 +62,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   codeTile: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 52,
     minHeight: 38,
     paddingHorizontal: spacing.sm,
     borderRadius: 10,
