@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { showErrorToast, showToast } from '@/services/toasts';
 import { requireSavedChangesAtom, saveStatusAtom } from '@/store/saveQueue';
-import { createThemedStyles, layout, spacing } from '@/theme';
+import { contentColumn, createThemedStyles, layout, spacing } from '@/theme';
 
 import { Button } from './ui/Button';
 import { Icon } from './ui/Icon';
@@ -34,39 +34,44 @@ export function NotSavedBanner() {
   if (!isVisible) return null;
   return (
     <View style={styles.banner}>
-      <Icon icon={TriangleAlert} size={20} color="danger" />
-      <View style={styles.message}>
-        <Text role="alert" variant="bodyStrong" maxFontSizeMultiplier={layout.maxBarFontScale}>
-          {TITLE}
-        </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={layout.maxBarFontScale}
-        >
-          Keep Planstead open.
-        </Text>
+      <View style={styles.row}>
+        <Icon icon={TriangleAlert} size={20} color="danger" />
+        <View style={styles.message}>
+          <Text role="alert" variant="bodyStrong" maxFontSizeMultiplier={layout.maxBarFontScale}>
+            {TITLE}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={layout.maxBarFontScale}
+          >
+            Keep Planstead open.
+          </Text>
+        </View>
+        <Button
+          label="Retry"
+          size="small"
+          isLoading={isRetrying}
+          onPress={() => startRetry(retrySave)}
+        />
       </View>
-      <Button
-        label="Retry"
-        size="small"
-        isLoading={isRetrying}
-        onPress={() => startRetry(retrySave)}
-      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.primaryMuted,
+  },
+  row: {
+    ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xl,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.primaryMuted,
   },
   message: { flex: 1 },
 }));

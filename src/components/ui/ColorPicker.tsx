@@ -37,7 +37,7 @@ export function ColorPicker({ label, colors, value, onChange }: ColorPickerProps
       <View
         role="radiogroup"
         aria-label={label}
-        style={[styles.options, { maxWidth: colors.length * MAX_SWATCH_PITCH }]}
+        style={[styles.options, { maxWidth: colors.length * MAX_SWATCH_PITCH - spacing.xs }]}
       >
         {groups.map((group, groupIndex) => (
           <View key={groupIndex} style={styles.group}>
@@ -68,10 +68,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: spacing.xs,
+    gap: spacing.xs,
     marginHorizontal: -spacing.xs,
   },
-  group: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around' },
+  group: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
   option: {
     width: layout.minTouchTarget,
     height: layout.minTouchTarget,
