@@ -35,7 +35,7 @@ export function BoardsScreen() {
       return (
         <ErrorState
           title="Couldn't load your boards"
-          message="Nothing has been deleted. Please try again."
+          message="Nothing has been deleted. Try again."
           onRetry={refreshBoards}
         />
       );

@@ -19,7 +19,7 @@ const STRINGS_BY_KIND = {
   text: { name: 'text', placeholder: 'A heading or a measurement' },
 };
 
-const LOCKED_HINT = 'Locked, so it keeps its size. Unlock it on the board to let it grow.';
+const LOCKED_HINT = 'It keeps its size until you unlock it on the board.';
 
 const INITIAL_MEASUREMENTS = { textWidth: 0, originalTextWidth: 0, contentHeight: 0 };
 

@@ -21,7 +21,7 @@ export function ImportProgress() {
           {TITLE}
         </Text>
         <Text variant="caption" color="textSecondary" style={styles.text}>
-          A large one can take a few seconds.
+          Large images take a few seconds.
         </Text>
       </View>
     </View>

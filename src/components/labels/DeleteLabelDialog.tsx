@@ -14,7 +14,7 @@ interface DeleteLabelDialogProps {
 export function DeleteLabelDialog({ summary, onClose }: DeleteLabelDialogProps) {
   const commitAction = useCommitAction();
   const message = summary?.itemCount
-    ? `The label is removed from ${formatItemCount(summary.itemCount)}. No item is deleted, and the grand total stays the same.`
+    ? `This label will be removed from ${formatItemCount(summary.itemCount)}. Your items and the grand total stay the same.`
     : 'No items use this label.';
 
   function handleConfirm() {
