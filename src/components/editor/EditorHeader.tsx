@@ -63,5 +63,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
-  titles: { flex: 1, marginRight: spacing.sm },
+  titles: { flex: 1, marginRight: spacing.sm, paddingVertical: 2 },
 }));

@@ -16,7 +16,7 @@ export function EmptyBoardCard({ onAddFloorplan }: { onAddFloorplan: () => void 
   const isCompact = height < MIN_ILLUSTRATED_WINDOW_HEIGHT * Math.max(1, fontScale);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       {!isCompact && <PlanIllustration />}
       <Text
         role="heading"
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
     paddingHorizontal: spacing.xl,
   },
+  compactCard: { paddingVertical: spacing.lg, paddingHorizontal: spacing.md },
   text: { textAlign: 'center' },
   button: { marginTop: spacing.sm },
 });

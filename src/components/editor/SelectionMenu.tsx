@@ -113,12 +113,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     width: '100%',
     maxWidth: 400,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
   button: { flex: 1, gap: 2 },
   // Keeps the two longest captions apart on the narrowest phone.
-  reorderButton: { minWidth: 56 },
+  reorderButton: { minWidth: 58 },
 }));

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   convertFormValuesToInput,
@@ -22,6 +22,9 @@ import { PriceField } from './PriceField';
 import { QuantityField } from './QuantityField';
 import { SymbolPicker } from './SymbolPicker';
 
+/** Fits the longest price at the default text size. With less room, the quantity wraps below. */
+const MIN_PRICE_WIDTH = 176;
+
 interface ProductFormProps {
   isNew: boolean;
   defaultValues: ProductFormValues;
@@ -30,6 +33,7 @@ interface ProductFormProps {
 
 export function ProductForm({ isNew, defaultValues, onSave }: ProductFormProps) {
   const { currency, languageTag } = useMoneyFormat();
+  const { fontScale } = useWindowDimensions();
   const imageImport = useImageImport();
   const { control, handleSubmit, setFocus, trigger } = useForm({
     defaultValues,
@@ -71,6 +75,7 @@ export function ProductForm({ isNew, defaultValues, onSave }: ProductFormProps) 
         control={control}
         name="brand"
         label="Brand"
+        placeholder="Optional"
         autoCapitalize="words"
         autoCorrect={false}
         {...getNextKeyProps('price')}
@@ -78,7 +83,8 @@ export function ProductForm({ isNew, defaultValues, onSave }: ProductFormProps) 
       <View style={styles.amounts}>
         <PriceField
           control={control}
-          containerStyle={styles.price}
+          placeholder="Optional"
+          containerStyle={[styles.price, { flexBasis: MIN_PRICE_WIDTH * fontScale }]}
           {...getNextKeyProps('quantity')}
         />
         <QuantityField
@@ -106,7 +112,6 @@ export function ProductForm({ isNew, defaultValues, onSave }: ProductFormProps) 
 
 const styles = StyleSheet.create({
   amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
-  // The basis fits the longest price. On a narrow phone the quantity wraps below it.
-  price: { flexGrow: 3, flexBasis: 176 },
+  price: { flexGrow: 3, flexShrink: 1 },
   quantity: { flexGrow: 1, flexBasis: 128 },
 });
