@@ -43,6 +43,7 @@ export function LabelForm({ label, onClose }: LabelFormProps) {
         control={control}
         name="name"
         label="Label name"
+        placeholder="e.g. Kitchen"
         autoFocus={label === null}
         returnKeyType="done"
         submitBehavior="submit"

@@ -67,7 +67,7 @@ function ToastWrapper({ children }: PropsWithChildren) {
   return <View style={styles.wrapper}>{children}</View>;
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
   wrapper: { width: '100%', maxWidth: 520, pointerEvents: 'none' },
   container: { paddingHorizontal: spacing.xl },
   toast: {
@@ -75,6 +75,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     maxWidth: '100%',
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
+    // Separates the toast from the dark theme's surfaces, where its shadow is not visible.
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.inputBorder,
     borderRadius: radius.sheet,
     backgroundColor: colors.toast,
     boxShadow: shadows.floating,
