@@ -45,6 +45,8 @@ test('widens a text memo to keep one line at the largest size', async ({ page, t
   const originalBounds = await measureBounds(memo);
 
   await getButton(page, 'Edit').tap();
+  // A trial tap waits until the form takes touches.
+  await getButton(page, 'Save').tap({ trial: true });
   await touch.dragFinger(
     await measureCenter(page.getByRole('slider', { name: 'Text size' })),
     await measureCenter(getButton(page, 'Larger text')),

@@ -22,5 +22,15 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // Chromium would end a fast drag with an invisible fling, and use the next tap to stop it.
+      addEventListener(
+        'touchstart',
+        (event) => {
+          if (event.target.closest('[data-testid="canvas"]')) event.preventDefault();
+        },
+        { passive: false },
+      );
+    </script>
   </body>
 </html>

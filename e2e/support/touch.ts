@@ -5,6 +5,8 @@ import type { CDPSession } from '@playwright/test';
 import type { Point } from '@/domain/geometry/types';
 
 const MOVE_STEP_COUNT = 10;
+/** Without a pause before it lifts, a finger starts a fling, during which Chromium drops a tap. */
+const RELEASE_DELAY_MS = 100;
 
 /** The straight path of one finger, in CSS pixels. */
 interface FingerPath {
@@ -45,6 +47,7 @@ export class TouchDriver {
       const points = paths.map((path) => interpolatePath(path, step / MOVE_STEP_COUNT));
       await this.dispatchEvent('touchMove', points);
     }
+    await setTimeout(RELEASE_DELAY_MS);
   }
 
   private async dispatchEvent(
