@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { showErrorToast, showToast } from '@/services/toasts';
 import { requireSavedChangesAtom, saveStatusAtom } from '@/store/saveQueue';
-import { contentColumn, createThemedStyles, layout, spacing } from '@/theme';
+import { contentColumn, createThemedStyles, layout, radius, spacing } from '@/theme';
 
 import { Button } from './ui/Button';
 import { Icon } from './ui/Icon';
@@ -33,8 +33,8 @@ export function NotSavedBanner() {
 
   if (!isVisible) return null;
   return (
-    <View style={styles.banner}>
-      <View style={styles.row}>
+    <View style={styles.container}>
+      <View style={styles.banner}>
         <Icon icon={TriangleAlert} size={20} color="danger" />
         <View style={styles.message}>
           <Text role="alert" variant="bodyStrong" maxFontSizeMultiplier={layout.maxBarFontScale}>
@@ -59,19 +59,19 @@ export function NotSavedBanner() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  container: { ...contentColumn, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
   banner: {
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.primaryMuted,
-  },
-  row: {
-    ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    borderRadius: radius.card,
+    backgroundColor: colors.primaryMuted,
+    boxShadow: shadows.card,
   },
   message: { flex: 1 },
 }));

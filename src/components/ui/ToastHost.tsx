@@ -17,7 +17,7 @@ const HEADER_OFFSET = layout.headerHeight + spacing.md;
 /** In a narrow window the editor's Undo and Redo buttons float below the header. */
 const HISTORY_BUTTONS_OFFSET = layout.minTouchTarget + spacing.md;
 /** The height of the not-saved banner. */
-const BANNER_OFFSET = 60;
+const BANNER_OFFSET = 70;
 
 const ANIMATION = {
   enter: FadeInDown.duration(motion.standardMs),
