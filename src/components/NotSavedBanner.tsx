@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTransition } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { showErrorToast, showToast } from '@/services/toasts';
@@ -15,7 +15,7 @@ import { Text } from './ui/Text';
 const TITLE = 'Changes not saved';
 
 /** Shown from the last automatic retry until a write succeeds. */
-export function NotSavedBanner() {
+export function NotSavedBanner({ style }: Pick<ViewProps, 'style'>) {
   const styles = useStyles();
   const isVisible = useAtomValue(saveStatusAtom) === 'failed';
   const requireSavedChanges = useSetAtom(requireSavedChangesAtom);
@@ -33,7 +33,7 @@ export function NotSavedBanner() {
 
   if (!isVisible) return null;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       <View style={styles.banner}>
         <Icon icon={TriangleAlert} size={20} color="danger" />
         <View style={styles.message}>

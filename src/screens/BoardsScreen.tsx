@@ -27,6 +27,7 @@ export function BoardsScreen() {
   const [isCreating, setIsCreating] = useState(false);
   const [menu, setMenu] = useState<{ board: Board; step: BoardMenuStep } | null>(null);
   const isWideLayout = useIsWideLayout();
+  const { pageInset } = useBoardGridLayout();
   const hasBoards = boards !== null && boards.length > 0;
   const startCreating = () => setIsCreating(true);
 
@@ -70,7 +71,7 @@ export function BoardsScreen() {
           )
         }
       />
-      <NotSavedBanner />
+      <NotSavedBanner style={{ maxWidth: '100%', paddingHorizontal: pageInset }} />
       {renderContent()}
       {hasBoards && !isWideLayout && <FloatingCreateButton onPress={startCreating} />}
       <BoardNameDialog

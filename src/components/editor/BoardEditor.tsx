@@ -12,6 +12,7 @@ import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useRoomDrawing } from '@/hooks/useRoomDrawing';
 import { isBoardEmptyAtom } from '@/store/openBoard';
 import { isDrawingAtom } from '@/store/roomDraft';
+import { spacing } from '@/theme';
 
 import { Canvas } from '../canvas/Canvas';
 import { ImportProgress } from '../images/ImportProgress';
@@ -68,7 +69,7 @@ export function BoardEditor({ boardName }: { boardName: string }) {
         <View style={styles.fill}>
           <Canvas values={canvasValues} />
           <View style={[styles.controls, hasRail && { right, bottom }]}>
-            <NotSavedBanner />
+            <NotSavedBanner style={styles.banner} />
             {!isDrawing && !hasRail && <HistoryButtons position="floating" />}
             <VisibleArea>
               {isBoardEmpty && !isDrawing && !floorplanImport.isProcessing && (
@@ -97,6 +98,7 @@ export function BoardEditor({ boardName }: { boardName: string }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  banner: { paddingHorizontal: spacing.md },
   body: { flex: 1, flexDirection: 'row' },
   controls: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
 });
