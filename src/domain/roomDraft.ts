@@ -79,7 +79,7 @@ export function findVerticesError(vertices: readonly Point[], rotation: number):
     return `A room can have up to ${MAX_VERTEX_COUNT} corners.`;
   }
   if (calculatePolygonArea(vertices) < MIN_ROOM_AREA) {
-    return 'This shape has no area. Move a corner to open it up.';
+    return 'This shape has no area, or its walls cross. Move a corner.';
   }
   const { width, height } = getRotatedBounds(vertices, rotation);
   if (Math.round(Math.max(width, height)) > MAX_ELEMENT_SIDE) {

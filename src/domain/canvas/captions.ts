@@ -56,7 +56,11 @@ export function calculateItemCaption(element: ItemElement, zoom: number): Captio
   };
   return {
     center: convertBoardToRelative(center, element),
-    maxWidth: longestSide + 2 * CAPTION_HEIGHT,
+    // The caption of a small item may overhang it.
+    maxWidth: Math.max(
+      longestSide - CAPTION_HEIGHT,
+      Math.min(longestSide + 2 * CAPTION_HEIGHT, MIN_TRUNCATED_WIDTH),
+    ),
   };
 }
 

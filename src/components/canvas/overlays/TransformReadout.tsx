@@ -14,7 +14,7 @@ import { boardColors, fontFamilies, radius } from '@/theme';
 // Unlike a Text's children, a TextInput's text can be set from the UI thread.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
-const READOUT_SIZE = { width: 112, height: 28 };
+const READOUT_SIZE = { width: 104, height: 28 };
 const READOUT_DISTANCE = 32;
 
 interface TransformReadoutProps extends Pick<CanvasValues, 'preview' | 'visibleArea'> {
