@@ -33,6 +33,8 @@ export const SHAPE_POINTS: Record<RoomShape, readonly Point[]> = {
   polygon: [],
 };
 
+export const MIN_VERTEX_COUNT_MESSAGE = `A room needs at least ${MIN_VERTEX_COUNT} corners.`;
+
 const DEFAULT_ROOM_SIZE = { width: 400, height: 300 };
 /** In square board units. A smaller area is rounding error between collinear vertices. */
 const MIN_ROOM_AREA = 1;
@@ -72,9 +74,7 @@ export function findRoom(document: BoardDocument, draft: RoomDraft): RoomElement
 
 /** Returns the user's message if `vertices` cannot form a room with `rotation`, or else `null`. */
 export function findVerticesError(vertices: readonly Point[], rotation: number): string | null {
-  if (vertices.length < MIN_VERTEX_COUNT) {
-    return `A room needs at least ${MIN_VERTEX_COUNT} corners.`;
-  }
+  if (vertices.length < MIN_VERTEX_COUNT) return MIN_VERTEX_COUNT_MESSAGE;
   if (vertices.length > MAX_VERTEX_COUNT) {
     return `A room can have up to ${MAX_VERTEX_COUNT} corners.`;
   }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatItemCount } from '@/domain/cart';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCartSummary } from '@/hooks/useCartSummary';
-import { contentColumn, createThemedStyles, layout, radius, spacing } from '@/theme';
+import { contentColumn, createSheetStyle, createThemedStyles, layout, spacing } from '@/theme';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -58,16 +58,14 @@ export function CartTotal() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles((theme) => ({
   panel: {
     ...contentColumn,
+    ...createSheetStyle(theme),
     gap: spacing.sm,
     paddingTop: spacing.lg,
     paddingHorizontal: spacing.xl,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: `0 0 0 1px ${colors.border}, ${shadows.sheet}`,
+    boxShadow: `0 0 0 1px ${theme.colors.border}, ${theme.shadows.sheet}`,
   },
   summary: {
     flexDirection: 'row',

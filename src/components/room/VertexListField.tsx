@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { getBounds } from '@/domain/geometry/frame';
 import { MIN_VERTEX_COUNT } from '@/domain/limits';
+import { MIN_VERTEX_COUNT_MESSAGE } from '@/domain/roomDraft';
 import type { RoomFormValues } from '@/domain/schemas/room';
 import { createThemedStyles, spacing } from '@/theme';
 
@@ -17,7 +18,7 @@ import { VertexBadge } from './VertexBadge';
 
 function getRemovalRestriction(isLocked: boolean, vertexCount: number): string | null {
   if (isLocked) return 'This room is locked. Unlock it on the board to change its corners.';
-  if (vertexCount <= MIN_VERTEX_COUNT) return `A room needs at least ${MIN_VERTEX_COUNT} corners.`;
+  if (vertexCount <= MIN_VERTEX_COUNT) return MIN_VERTEX_COUNT_MESSAGE;
   return null;
 }
 

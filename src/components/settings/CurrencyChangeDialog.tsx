@@ -1,4 +1,4 @@
-import { getCurrency } from '@/domain/money/currencies';
+import { getMinorUnitScale } from '@/domain/money/currencies';
 import { formatMoney } from '@/domain/money/formatMoney';
 import type { PendingCurrencyChange } from '@/hooks/useCurrencyChange';
 import { useServices } from '@/hooks/useServices';
@@ -37,7 +37,7 @@ export function CurrencyChangeDialog({
 
 function describeChange(change: PendingCurrencyChange, currentCode: string, languageTag: string) {
   const formatExample = (code: string) =>
-    formatMoney(EXAMPLE_PRICE_MAJOR * 10 ** getCurrency(code).digits, code, languageTag);
+    formatMoney(EXAMPLE_PRICE_MAJOR * getMinorUnitScale(code), code, languageTag);
   const example = `${formatExample(currentCode)} becomes ${formatExample(change.code)}`;
 
   return `No exchange rate is applied: on every board, ${example}.\n\n${describeRounding(change)}`;
