@@ -8,7 +8,7 @@ import { deleteUnreferencedImagesAtom } from './imageCleanup';
 import { openBoardAtom } from './openBoard';
 import { drawingVerticesAtom, roomDraftAtom } from './roomDraft';
 import { flushSaveQueueAtom } from './saveQueue';
-import { lockedDragAtom, selectedElementIdAtom } from './selection';
+import { lockedDragAtom, pressedElementIdAtom, selectedElementIdAtom } from './selection';
 import { viewportAtom } from './viewport';
 
 export const startBoardSessionAtom = atom(null, (_get, set, { board, document }: LoadedBoard) => {
@@ -21,6 +21,7 @@ export const endBoardSessionAtom = atom(null, async (_get, set) => {
   set(openBoardAtom, null);
   set(historyAtom, RESET);
   set(selectedElementIdAtom, null);
+  set(pressedElementIdAtom, null);
   set(lockedDragAtom, null);
   set(roomDraftAtom, null);
   set(drawingVerticesAtom, null);

@@ -9,7 +9,7 @@ import { sortElementsByZ } from '@/domain/layers';
 import type { BoardDocument } from '@/domain/records';
 import { boardColors, spacing } from '@/theme';
 
-import { getStaticBoxStyle } from './elements/elementBox';
+import { getLaidOutBoxStyle } from './elements/elementBox';
 import { ElementContent } from './elements/ElementContent';
 
 const MAX_PREVIEW_ZOOM = 0.5;
@@ -39,7 +39,7 @@ export function BoardPreview({ document, size, onImagesLoad }: BoardPreviewProps
   return (
     <View aria-hidden style={[styles.preview, size]}>
       {layers.map((element) => {
-        const boxStyle = getStaticBoxStyle(convertFrameToScreen(element, viewport), 1);
+        const boxStyle = getLaidOutBoxStyle(convertFrameToScreen(element, viewport), 1);
         return (
           <View key={element.id} style={boxStyle}>
             <ElementContent

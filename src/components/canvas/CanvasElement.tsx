@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
-import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { BASE_RASTER_SCALE } from '@/domain/canvas/levelOfDetail';
 import { STEP_TRANSFORMS } from '@/domain/canvas/stepTransforms';
 import { getAccessibleName } from '@/domain/elementNames';
 import { getFrame } from '@/domain/geometry/frame';
@@ -10,10 +10,9 @@ import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 
 import { ElementAnimator, type ElementAnimatedStyle } from './ElementAnimator';
 import {
-  ANIMATED_BOX_STYLE,
-  getAnimatedBoxTransform,
-  getScaledLayerStyle,
+  ANIMATED_BOX_SIZE,
   getStaticBoxStyle,
+  getTransformedBoxStyle,
 } from './elements/elementBox';
 import { ElementContent } from './elements/ElementContent';
 import type { ElementContentProps } from './elements/types';
@@ -24,9 +23,7 @@ const UNLOCKED_ACTIONS = [
   ...STEP_TRANSFORMS.map(({ label }) => ({ name: label, label })),
 ];
 
-interface CanvasElementProps extends ElementContentProps {
-  /** The parent's layout points per board unit. */
-  layoutScale: number;
+interface CanvasElementProps extends Omit<ElementContentProps, 'fillStyle'> {
   isSelected: boolean;
   /** `null` unless this element is selected or pressed. */
   selection: CanvasValues['selection'] | null;
@@ -35,7 +32,6 @@ interface CanvasElementProps extends ElementContentProps {
 
 export const CanvasElement = memo(function CanvasElement({
   element,
-  layoutScale,
   rasterScale,
   captionZoom,
   isSelected,
@@ -45,41 +41,39 @@ export const CanvasElement = memo(function CanvasElement({
   const [animatedStyle, setAnimatedStyle] = useState<ElementAnimatedStyle | null>(null);
   const isAnimated = selection !== null || animatedStyle !== null;
   const boxStyle = isAnimated
-    ? { ...ANIMATED_BOX_STYLE, transform: getAnimatedBoxTransform(element) }
-    : getStaticBoxStyle(element, layoutScale);
+    ? getTransformedBoxStyle(element, ANIMATED_BOX_SIZE, BASE_RASTER_SCALE)
+    : getStaticBoxStyle(element, rasterScale);
 
   return (
-    <View style={isAnimated && getScaledLayerStyle(layoutScale)}>
-      <Animated.View
-        testID={`element-${element.kind}`}
-        accessible
-        role="button"
-        aria-label={getAccessibleName(element)}
-        aria-selected={isSelected}
-        accessibilityActions={element.locked ? LOCKED_ACTIONS : UNLOCKED_ACTIONS}
-        onAccessibilityAction={(event) =>
-          onAccessibilityAction(element, event.nativeEvent.actionName)
-        }
-        // VoiceOver's double tap does not send the `activate` action.
-        onAccessibilityTap={() => onAccessibilityAction(element, 'activate')}
-        style={[boxStyle, animatedStyle]}
-      >
-        <ElementContent
-          element={element}
-          rasterScale={rasterScale}
-          captionZoom={captionZoom}
-          boxWidth={boxStyle.width}
-          boxHeight={boxStyle.height}
+    <Animated.View
+      testID={`element-${element.kind}`}
+      accessible
+      role="button"
+      aria-label={getAccessibleName(element)}
+      aria-selected={isSelected}
+      accessibilityActions={element.locked ? LOCKED_ACTIONS : UNLOCKED_ACTIONS}
+      onAccessibilityAction={(event) =>
+        onAccessibilityAction(element, event.nativeEvent.actionName)
+      }
+      // VoiceOver's double tap does not send the `activate` action.
+      onAccessibilityTap={() => onAccessibilityAction(element, 'activate')}
+      style={[boxStyle, animatedStyle]}
+    >
+      <ElementContent
+        element={element}
+        rasterScale={rasterScale}
+        captionZoom={captionZoom}
+        boxWidth={boxStyle.width}
+        boxHeight={boxStyle.height}
+      />
+      {isAnimated && (
+        <ElementAnimator
+          elementId={element.id}
+          frame={getFrame(element)}
+          selection={selection}
+          onStyleCreate={setAnimatedStyle}
         />
-        {isAnimated && (
-          <ElementAnimator
-            elementId={element.id}
-            frame={getFrame(element)}
-            selection={selection}
-            onStyleCreate={setAnimatedStyle}
-          />
-        )}
-      </Animated.View>
-    </View>
+      )}
+    </Animated.View>
   );
 });

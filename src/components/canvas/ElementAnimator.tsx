@@ -1,13 +1,14 @@
 import { useLayoutEffect } from 'react';
 import { useAnimatedStyle } from 'react-native-reanimated';
 
+import { BASE_RASTER_SCALE } from '@/domain/canvas/levelOfDetail';
 import type { Frame } from '@/domain/geometry/types';
 import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 
-import { getAnimatedBoxTransform } from './elements/elementBox';
+import { ANIMATED_BOX_SIZE, getBoxTransform } from './elements/elementBox';
 
 export type ElementAnimatedStyle = ReturnType<
-  typeof useAnimatedStyle<{ transform: ReturnType<typeof getAnimatedBoxTransform> }>
+  typeof useAnimatedStyle<{ transform: ReturnType<typeof getBoxTransform> }>
 >;
 
 interface ElementAnimatorProps {
@@ -31,7 +32,8 @@ export function ElementAnimator({
 }: ElementAnimatorProps) {
   const style = useAnimatedStyle(() => {
     const target = selection?.get();
-    return { transform: getAnimatedBoxTransform(target?.id === elementId ? target : frame) };
+    const currentFrame = target?.id === elementId ? target : frame;
+    return { transform: getBoxTransform(currentFrame, ANIMATED_BOX_SIZE, BASE_RASTER_SCALE) };
   });
 
   useLayoutEffect(() => onStyleCreate(style), [onStyleCreate, style]);

@@ -1,5 +1,6 @@
 import polylabel from 'polylabel';
 
+import { isNoteElement } from '../document';
 import {
   convertBoardToRelative,
   convertRelativeToBoard,
@@ -9,7 +10,7 @@ import {
 } from '../geometry/frame';
 import { findCrossings } from '../geometry/polygon';
 import type { Point } from '../geometry/types';
-import type { ItemElement, RoomElement } from '../records';
+import type { BoardElement, ItemElement, Product, RoomElement } from '../records';
 import { countCharacters } from '../text';
 
 // All lengths are in screen points.
@@ -31,23 +32,33 @@ function fitsText(text: string, width: number): boolean {
   return width >= Math.min(countCharacters(text) * AVERAGE_CHARACTER_WIDTH, MIN_TRUNCATED_WIDTH);
 }
 
+/** Only its caption identifies a plain box, so that is shown as long as part of it fits. */
+function isPlainBox({ symbolId, imagePath }: Product): boolean {
+  return symbolId === 'box' && imagePath === null;
+}
+
+/** Tests only the element's size. A floor plan's caption is that of its missing-image placeholder. */
+export function hasRoomForCaption(element: BoardElement, zoom: number): boolean {
+  const { width, height } = element;
+  if (isNoteElement(element) || Math.min(width, height) * zoom < CAPTION_HEIGHT) return false;
+  if (element.kind !== 'item') return true;
+  return isPlainBox(element.product)
+    ? Math.max(width, height) * zoom >= MIN_BOX_SIDE
+    : width * height * zoom ** 2 >= MIN_ITEM_AREA;
+}
+
 export function formatQuantitySuffix(quantity: number): string {
   return quantity > 1 ? `×${quantity}` : '';
 }
 
 /** Returns `null` if the item is too small for its caption at `zoom`. */
 export function calculateItemCaption(element: ItemElement, zoom: number): CaptionLayout | null {
-  const { name, quantity, symbolId, imagePath } = element.product;
+  const { name, quantity } = element.product;
   const bounds = getBounds(getCorners(element));
   const longestSide = Math.max(element.width, element.height) * zoom;
-  const isLargeEnough = element.width * element.height * zoom ** 2 >= MIN_ITEM_AREA;
   const text = `${name} ${formatQuantitySuffix(quantity)}`;
-  // Only its caption identifies a plain box, so that is shown as long as part of it fits.
-  const isPlainBox = symbolId === 'box' && imagePath === null;
-  const isVisible = isPlainBox
-    ? longestSide >= MIN_BOX_SIDE
-    : isLargeEnough && fitsText(text, longestSide);
-  if (!isVisible) return null;
+  if (!hasRoomForCaption(element, zoom)) return null;
+  if (!isPlainBox(element.product) && !fitsText(text, longestSide)) return null;
 
   // At the bottom edge, where it hides the least of the picture.
   const center = {

@@ -4,14 +4,15 @@ import { getCenter } from '../geometry/frame';
 import type { Frame, Size, Viewport } from '../geometry/types';
 import { convertBoardToScreen } from '../geometry/viewport';
 import type { BoardElement } from '../records';
-import { CAPTION_HEIGHT } from './captions';
+import { hasRoomForCaption } from './captions';
 
 // A phone rasterises each Svg, Text and image at its layout size, at 4 bytes per physical pixel,
 // and Android crashes on a bitmap above 100 MB. So an element is laid out at a bounded
 // `rasterScale`, in points per board unit, and scaled to its size by a transform.
 const MAX_RASTER_SIDE_PIXELS = 2048;
 const MAX_NEAR_RASTER_PIXELS = 64 * 2 ** 20;
-const FAR_RASTER_SCALE = 1 / 8;
+/** The raster scale of a zoomed-out board, and of any element that is far from the viewport. */
+export const BASE_RASTER_SCALE = 1 / 8;
 
 /** The window's size in points, and what it shows. */
 interface Display extends Size {
@@ -21,7 +22,7 @@ interface Display extends Size {
 
 /** Rounds up to a power of two, so that most pinches change no layout. */
 function getZoomStep(zoom: number): number {
-  return 2 ** Math.ceil(Math.log2(zoom));
+  return Math.max(2 ** Math.ceil(Math.log2(zoom)), BASE_RASTER_SCALE);
 }
 
 /** Rounds to a power of √2, which keeps captions within 20% of their screen size. */
@@ -68,25 +69,20 @@ function calculateNearScale(frames: readonly Frame[], display: Display): number 
   return scale;
 }
 
-/**
- * Returns each element's raster scale, and its caption zoom if it has room for a caption.
- * `layoutScale` is the raster scale that most visible elements share.
- */
+/** Returns each element's raster scale, and its caption zoom if it has room for a caption. */
 export function calculateLevelOfDetail(elements: readonly BoardElement[], display: Display) {
   const nearScale = calculateNearScale(elements, display);
-  const farScale = Math.min(nearScale, FAR_RASTER_SCALE);
+  const farScale = Math.min(nearScale, BASE_RASTER_SCALE);
   const captionZoom = getCaptionZoom(display.viewport.zoom);
 
-  const details = elements.map((element) => {
+  return elements.map((element) => {
     const maxScale = getMaxRasterScale(element, display.pixelRatio);
     const scale = isNearViewport(element, display) ? nearScale : farScale;
-    const hasCaption = Math.min(element.width, element.height) * captionZoom >= CAPTION_HEIGHT;
     return {
       element,
       // A plan keeps all its pixels at any layout size, and iOS reloads it when that size changes.
       rasterScale: element.kind === 'floorplan' ? maxScale : Math.min(scale, maxScale),
-      captionZoom: hasCaption ? captionZoom : null,
+      captionZoom: hasRoomForCaption(element, captionZoom) ? captionZoom : null,
     };
   });
-  return { layoutScale: nearScale, details };
 }

@@ -8,8 +8,10 @@ import {
   liftFingers,
   moveFingers,
   pressFingers,
+  tapCanvas,
 } from '@test/canvasTouches';
-import { createDocument, createItemElement } from '@test/records';
+import { pressButton } from '@test/interactions';
+import { createDocument, createItemElement, createNoteElement } from '@test/records';
 import { renderComponent } from '@test/render';
 import { advanceTime } from '@test/timers';
 
@@ -22,18 +24,22 @@ const MOUNT_TIMERS_DURATION_MS = 500;
 
 const createPoint = (x) => ({ x, y: 50 });
 
-async function renderBoard() {
-  const items = range(30).map((index) => createItemElement({ y: index * 110 }));
+const createItems = (count) =>
+  range(count).map((index) => createItemElement({ y: index * 110, z: index }));
+
+const listRenderedIds = () => uniq(ElementContent.mock.calls.map(([props]) => props.element.id));
+
+async function renderBoard(elements = createItems(30)) {
   const onCommit = jest.fn();
   await renderComponent(
     <Profiler id="editor" onRender={onCommit}>
       <BoardEditor boardName="New house" />
     </Profiler>,
-    { document: createDocument(items) },
+    { document: createDocument(elements) },
   );
   await layOutCanvas();
   await advanceTime(MOUNT_TIMERS_DURATION_MS);
-  return { items, onCommit };
+  return { elements, onCommit };
 }
 
 it.each([
@@ -55,12 +61,12 @@ it.each([
 });
 
 it('renders the content of only the moved element', async () => {
-  const { items } = await renderBoard();
+  const { elements } = await renderBoard();
   ElementContent.mockClear();
 
   await dragOnCanvas(createPoint(100), createPoint(160));
 
-  expect(uniq(ElementContent.mock.calls.map(([props]) => props.element.id))).toEqual([items[0].id]);
+  expect(listRenderedIds()).toEqual([elements[0].id]);
 });
 
 it('gives new props to the view of only the moved element', async () => {
@@ -71,6 +77,30 @@ it('gives new props to the view of only the moved element', async () => {
   await dragOnCanvas(createPoint(100), createPoint(160));
 
   expect(getProps().filter((props) => !previousProps.includes(props)).length).toBe(1);
+});
+
+it('does not render a distant note after a pinch', async () => {
+  const [nearNote, farNote] = [0, 5000].map((y, z) => createNoteElement({ y, z }));
+  await renderBoard([nearNote, farNote]);
+  ElementContent.mockClear();
+
+  await pressFingers(createPoint(100), createPoint(150));
+  await moveFingers(createPoint(100), createPoint(300));
+  await liftFingers();
+
+  expect(listRenderedIds()).toEqual([nearNote.id]);
+});
+
+it('keeps an element mounted when one below it is deleted', async () => {
+  await renderBoard(createItems(130));
+  const views = screen.getAllByTestId('element-item');
+  await tapCanvas(createPoint(100));
+
+  await pressButton('Delete');
+
+  expect(
+    screen.getAllByTestId('element-item').filter((view) => !views.includes(view)),
+  ).toHaveLength(0);
 });
 
 it('keeps the moved element mounted', async () => {

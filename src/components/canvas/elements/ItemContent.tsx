@@ -18,6 +18,7 @@ export function ItemContent({
   element,
   rasterScale,
   captionZoom,
+  fillStyle,
   onImageLoadEnd,
 }: ElementContentProps<ItemElement>) {
   const { name, quantity, imagePath, symbolId } = element.product;
@@ -27,29 +28,33 @@ export function ItemContent({
   return (
     <>
       {imagePath === null ? (
-        <FurnitureSymbol symbolId={symbolId} width={width} height={height} scale={rasterScale} />
+        <View style={fillStyle}>
+          <FurnitureSymbol symbolId={symbolId} width={width} height={height} scale={rasterScale} />
+        </View>
       ) : (
         <StoredImage
           imagePath={imagePath}
           contentFit="contain"
           placeholderScale={captionZoom === null ? 1 : rasterScale / captionZoom}
           onLoadEnd={onImageLoadEnd}
-          style={StyleSheet.absoluteFill}
+          style={fillStyle}
         />
       )}
       {caption && (
-        <Caption layout={caption} rotation={element.rotation} scale={rasterScale / captionZoom}>
-          <View style={styles.pill}>
-            <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, styles.name]}>
-              {name}
-            </Text>
-            {quantity > 1 && (
-              <Text allowFontScaling={false} style={styles.text}>
-                {formatQuantitySuffix(quantity)}
+        <View style={fillStyle}>
+          <Caption layout={caption} rotation={element.rotation} scale={rasterScale / captionZoom}>
+            <View style={styles.pill}>
+              <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, styles.name]}>
+                {name}
               </Text>
-            )}
-          </View>
-        </Caption>
+              {quantity > 1 && (
+                <Text allowFontScaling={false} style={styles.text}>
+                  {formatQuantitySuffix(quantity)}
+                </Text>
+              )}
+            </View>
+          </Caption>
+        </View>
       )}
     </>
   );

@@ -1,45 +1,49 @@
-import { StyleSheet } from 'react-native';
-
-import { getRasterSize } from '@/domain/canvas/levelOfDetail';
+import { BASE_RASTER_SCALE, getRasterSize } from '@/domain/canvas/levelOfDetail';
 import { createRectAround, getCenter } from '@/domain/geometry/frame';
 import { scalePoint } from '@/domain/geometry/point';
-import type { Frame } from '@/domain/geometry/types';
+import type { Frame, Size } from '@/domain/geometry/types';
 
-// An element's content fills a box, which is positioned in one of two ways.
+// An element's content fills a box, which layout or a transform positions. In this file
+// `layoutScale` is the number of points per board unit in the box's parent.
 
-/** A static box is positioned by layout, at `layoutScale` points per board unit. */
-export function getStaticBoxStyle(frame: Frame, layoutScale: number) {
+/**
+ * An animated box keeps this size, so it stays in position whether React or the UI thread applies
+ * a change first.
+ */
+export const ANIMATED_BOX_SIZE = { width: 100, height: 100 };
+
+/** Positions a box by layout, which rounds it to whole points. */
+export function getLaidOutBoxStyle(frame: Frame, layoutScale: number) {
   const center = scalePoint(getCenter(frame), layoutScale);
   const { x, y, width, height } = createRectAround(center, getRasterSize(frame, layoutScale));
   const transform = frame.rotation === 0 ? [] : [{ rotate: `${frame.rotation}deg` }];
   return { position: 'absolute', left: x, top: y, width, height, transform } as const;
 }
 
-/**
- * An animated box has this fixed layout in board units, and one transform takes it to its frame.
- * So it stays in position whether React or the UI thread applies a change first.
- */
-export const ANIMATED_BOX_STYLE = {
-  position: 'absolute',
-  left: -50,
-  top: -50,
-  width: 100,
-  height: 100,
-} as const;
-
-export function getAnimatedBoxTransform(frame: Frame) {
+/** Returns the transform that takes a box of `size`, at its parent's origin, to `frame`. */
+export function getBoxTransform(frame: Frame, size: Size, layoutScale: number) {
   'worklet';
-  const { x, y } = getCenter(frame);
+  const { x, y } = scalePoint(getCenter(frame), layoutScale);
   return [
     { translateX: x },
     { translateY: y },
     { rotate: `${frame.rotation}deg` },
-    { scaleX: frame.width / ANIMATED_BOX_STYLE.width },
-    { scaleY: frame.height / ANIMATED_BOX_STYLE.height },
+    { scaleX: (frame.width * layoutScale) / size.width },
+    { scaleY: (frame.height * layoutScale) / size.height },
+    { translateX: -size.width / 2 },
+    { translateY: -size.height / 2 },
   ];
 }
 
-/** Returns the style of a view that multiplies its children's coordinates by `scale`. */
-export function getScaledLayerStyle(scale: number) {
-  return { ...StyleSheet.absoluteFill, transformOrigin: 'left top', transform: [{ scale }] };
+/** Positions a box of `size` by a transform, which is exact. */
+export function getTransformedBoxStyle(frame: Frame, size: Size, layoutScale: number) {
+  const transform = getBoxTransform(frame, size, layoutScale);
+  return { position: 'absolute', ...size, transformOrigin: 'left top', transform } as const;
+}
+
+/** Returns the style of a box that has the raster size of its content, in the element layer. */
+export function getStaticBoxStyle(frame: Frame, rasterScale: number) {
+  return rasterScale === BASE_RASTER_SCALE
+    ? getLaidOutBoxStyle(frame, BASE_RASTER_SCALE)
+    : getTransformedBoxStyle(frame, getRasterSize(frame, rasterScale), BASE_RASTER_SCALE);
 }

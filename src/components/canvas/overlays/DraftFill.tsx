@@ -5,8 +5,10 @@ import { convertBoardToRelative, expandFrame, getBounds } from '@/domain/geometr
 import { MIN_ELEMENT_SIDE, MIN_VERTEX_COUNT } from '@/domain/limits';
 import { drawingVerticesAtom, roomDraftAtom } from '@/store/roomDraft';
 
-import { ANIMATED_BOX_STYLE, getAnimatedBoxTransform } from '../elements/elementBox';
+import { getTransformedBoxStyle } from '../elements/elementBox';
 import { RoomPolygon } from '../elements/RoomPolygon';
+
+const RASTER_SIZE = { width: 100, height: 100 };
 
 /** The fill of the room being drawn. Its small raster is stretched; the outline hides its edges. */
 export function DraftFill() {
@@ -18,11 +20,10 @@ export function DraftFill() {
   const points = vertices.map((vertex) => convertBoardToRelative(vertex, frame));
 
   return (
-    <View style={[ANIMATED_BOX_STYLE, { transform: getAnimatedBoxTransform(frame) }]}>
+    <View style={getTransformedBoxStyle(frame, RASTER_SIZE, 1)}>
       <RoomPolygon
         room={{ shape: 'polygon', points, fillColor: draft.fillColor }}
-        width={ANIMATED_BOX_STYLE.width}
-        height={ANIMATED_BOX_STYLE.height}
+        {...RASTER_SIZE}
         strokeWidth={0}
       />
     </View>

@@ -1,6 +1,11 @@
 import { range, sumBy } from 'es-toolkit';
 
-import { createFloorplanElement, createItemElement, createRoomElement } from '@test/records';
+import {
+  createFloorplanElement,
+  createItemElement,
+  createNoteElement,
+  createRoomElement,
+} from '@test/records';
 
 import { calculateLevelOfDetail, getRasterSize } from '../levelOfDetail';
 
@@ -8,8 +13,7 @@ const MEBIBYTE = 2 ** 20;
 
 function calculateDetails(elements, zoom, pixelRatio = 3) {
   const viewport = { x: 0, y: 0, zoom };
-  return calculateLevelOfDetail(elements, { viewport, width: 390, height: 844, pixelRatio })
-    .details;
+  return calculateLevelOfDetail(elements, { viewport, width: 390, height: 844, pixelRatio });
 }
 
 const getRasterScale = (element, zoom) => calculateDetails([element], zoom)[0].rasterScale;
@@ -32,6 +36,7 @@ it('caps the total for 100 stacked rooms at 256 MiB', () => {
 });
 
 it.each([
+  [0.05, 1 / 8],
   [0.51, 1],
   [1, 1],
   [1.01, 2],
@@ -41,6 +46,16 @@ it.each([
 
 it('lowers the raster scale far from the viewport', () => {
   expect(getRasterScale(createItemElement({ x: 5000 }), 1)).toBe(1 / 8);
+});
+
+it.each([
+  ['a note', createNoteElement()],
+  [
+    'an item that is too small for a caption',
+    createItemElement({ width: 40, height: 40, product: { symbolId: 'chair' } }),
+  ],
+])('gives no caption zoom to %s', (_, element) => {
+  expect(calculateDetails([element], 1)[0].captionZoom).toBeNull();
 });
 
 it('keeps the layout size of a floor plan at every zoom', () => {
