@@ -17,6 +17,7 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** With `getComponent` and inline requires, a screen's modules are evaluated when it first opens. */
 export function RootNavigator({ initialState }: { initialState?: InitialState }) {
   const { isDark, colors } = useTheme();
   const navigationTheme = {
@@ -31,17 +32,21 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       >
-        <Stack.Screen name="Boards" component={BoardsScreen} />
+        <Stack.Screen name="Boards" getComponent={() => BoardsScreen} />
         {/* The iOS back swipe would compete with panning the canvas. */}
-        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Currency" component={CurrencyScreen} />
-        <Stack.Screen name="Cart" component={CartScreen} />
-        <Stack.Screen name="Labels" component={LabelsScreen} />
+        <Stack.Screen
+          name="Editor"
+          getComponent={() => EditorScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
+        <Stack.Screen name="Cart" getComponent={() => CartScreen} />
+        <Stack.Screen name="Labels" getComponent={() => LabelsScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
-          <Stack.Screen name="ProductForm" component={ProductFormScreen} />
-          <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-          <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
+          <Stack.Screen name="ProductForm" getComponent={() => ProductFormScreen} />
+          <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+          <Stack.Screen name="RoomEditor" getComponent={() => RoomEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
