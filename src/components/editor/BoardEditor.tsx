@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCanvasValues } from '@/hooks/canvas/useCanvasValues';
 import { useFitViewport } from '@/hooks/canvas/useFitViewport';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useDrawingExit } from '@/hooks/useDrawingExit';
 import { useElementTools } from '@/hooks/useElementTools';
 import { useFloorplanImport } from '@/hooks/useFloorplanImport';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { useRoomDrawing } from '@/hooks/useRoomDrawing';
 import { isBoardEmptyAtom } from '@/store/openBoard';
 import { isDrawingAtom } from '@/store/roomDraft';
 import { spacing } from '@/theme';
@@ -19,6 +19,7 @@ import { ImportProgress } from '../images/ImportProgress';
 import { PermissionSheet } from '../images/PermissionSheet';
 import { NotSavedBanner } from '../NotSavedBanner';
 import { RoomShapeSheet } from '../room/RoomShapeSheet';
+import { DiscardDialog } from '../ui/DiscardDialog';
 import { BoardSummary } from './BoardSummary';
 import { DrawingPanel } from './DrawingPanel';
 import { EditorHeader } from './EditorHeader';
@@ -44,7 +45,7 @@ export function BoardEditor({ boardName }: { boardName: string }) {
   const isDrawing = useAtomValue(isDrawingAtom);
   const canvasValues = useCanvasValues();
   const { fitContent, fitSelection } = useFitViewport(canvasValues.viewport);
-  const { cancelDrawing } = useRoomDrawing();
+  const drawingExit = useDrawingExit();
   const floorplanImport = useFloorplanImport(fitSelection);
   const tools = useElementTools(floorplanImport);
   const toolHandlers = {
@@ -57,7 +58,7 @@ export function BoardEditor({ boardName }: { boardName: string }) {
       <EditorHeader
         title={boardName}
         subtitle={isDrawing ? 'Drawing a room' : <BoardSummary />}
-        onBack={isDrawing ? cancelDrawing : closeScreen}
+        onBack={isDrawing ? drawingExit.requestExit : closeScreen}
       >
         {hasRail && isCompactHeight && !isDrawing && <HistoryButtons position="header" />}
         <ZoomButton onPress={fitContent} />
@@ -86,6 +87,12 @@ export function BoardEditor({ boardName }: { boardName: string }) {
         isVisible={tools.isChoosingShape}
         onSelect={tools.chooseShape}
         onClose={tools.cancelShapeChoice}
+      />
+      <DiscardDialog
+        isVisible={drawingExit.isConfirming}
+        message="The corners you placed haven't been saved."
+        onDiscard={drawingExit.confirmExit}
+        onClose={drawingExit.cancelExit}
       />
       <PermissionSheet
         source={floorplanImport.deniedSource}

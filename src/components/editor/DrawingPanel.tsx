@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue, useSetAtom } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -6,7 +5,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_VERTEX_COUNT } from '@/domain/limits';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useRoomDrawing } from '@/hooks/useRoomDrawing';
@@ -42,7 +40,6 @@ export function DrawingPanel() {
   const canUndoStep = useAtomValue(canUndoDrawingStepAtom);
   const undoStep = useSetAtom(undoDrawingStepAtom);
   const { finishDrawing, cancelDrawing } = useRoomDrawing();
-  useAndroidBack(useIsFocused(), cancelDrawing);
   useAnnouncement(formatHint(vertexCount));
 
   return (

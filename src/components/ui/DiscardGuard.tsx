@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /**
  * Asks before a swipe or Android's back button closes the screen while `isDirty`.
@@ -24,14 +24,10 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
   });
 
   return (
-    <ConfirmDialog
+    <DiscardDialog
       isVisible={isConfirming}
-      title="Discard changes?"
       message="What you entered here hasn't been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
-      isDestructive
-      onConfirm={closeScreen}
+      onDiscard={closeScreen}
       onClose={() => setIsConfirming(false)}
     />
   );

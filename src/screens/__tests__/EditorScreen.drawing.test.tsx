@@ -65,9 +65,37 @@ it('records no history entry on Cancel', async () => {
   expect(getButton('Undo')).toBeDisabled();
 });
 
-it("ends drawing mode, and stays in the editor, on Android's back button", async () => {
+it('keeps the vertices after Back and Keep editing', async () => {
+  await drawVertices(TRIANGLE);
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getAllByTestId('draft-vertex', { includeHiddenElements: true })).toHaveLength(3);
+});
+
+it('ends drawing mode after Back and Discard', async () => {
+  await drawVertices(TRIANGLE);
+
+  await pressButton('Back');
+  await pressButton('Discard');
+  await advanceTime(SHEET_EXIT_MS);
+
+  expect(getButton('Add room')).toBeEnabled();
+});
+
+it("asks before Android's back button discards vertices", async () => {
   const { pressBack } = mockAndroidBack();
   await drawVertices(TRIANGLE);
+
+  pressBack();
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it("ends an empty drawing, and stays in the editor, on Android's back button", async () => {
+  const { pressBack } = mockAndroidBack();
+  await drawVertices([]);
 
   pressBack();
 
