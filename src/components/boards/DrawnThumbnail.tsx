@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Size } from '@/domain/geometry/types';
@@ -25,9 +25,13 @@ export function DrawnThumbnail({ boardId, size }: { boardId: string; size: Size 
 
   useEffect(() => {
     if (!shouldLoad) return;
-    loadBoard(boardId).then(setLoadedBoard, (error: unknown) => {
-      console.warn(`Failed to load board ${boardId} for its thumbnail`, error);
-    });
+    // Drawing a large board takes long, so a tap may interrupt it.
+    loadBoard(boardId).then(
+      (board) => startTransition(() => setLoadedBoard(board)),
+      (error: unknown) => {
+        console.warn(`Failed to load board ${boardId} for its thumbnail`, error);
+      },
+    );
   }, [boardId, loadBoard, shouldLoad]);
 
   if (!loadedBoard) return <ThumbnailPlaceholder />;
