@@ -23,6 +23,8 @@ export function parseSwitches(queryString: string) {
     elementCount: parseCount('elementCount'),
     /** This many benchmark boards are added once, and the Boards list opens instead. */
     boardCount: parseCount('boardCount'),
+    /** Benchmark boards have drawn furniture, partly rotated and locked, in place of photos. */
+    hasFurniture: parseFlag('furniture'),
     /** Library and camera access are refused until the user opens Settings. */
     isPermissionDenied: parameters.get('permission') === 'denied',
     /** Image files stored before this launch cannot be found. */
