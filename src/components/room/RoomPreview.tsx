@@ -1,10 +1,11 @@
+import { View } from 'react-native';
+
 import { calculateFitZoom, centerViewport, convertBoardToScreen } from '@/domain/geometry/viewport';
 import type { RoomElement } from '@/domain/records';
 import { calculateRoomGeometry } from '@/domain/roomGeometry';
 import type { RoomFormValues } from '@/domain/schemas/room';
 import { spacing } from '@/theme';
 
-import { getLaidOutBoxStyle } from '../canvas/elements/elementBox';
 import { RoomContent } from '../canvas/elements/RoomContent';
 import { PreviewPanel } from '../PreviewPanel';
 import { VertexBadge } from './VertexBadge';
@@ -29,12 +30,9 @@ function FittedRoom({ name, fillColor, vertices, width }: RoomFormValues & { wid
 
   return (
     <>
-      <RoomContent
-        element={element}
-        rasterScale={1}
-        captionZoom={1}
-        fillStyle={getLaidOutBoxStyle(frame, 1)}
-      />
+      <View style={{ position: 'absolute', left: frame.x, top: frame.y }}>
+        <RoomContent element={element} rasterScale={1} captionZoom={1} />
+      </View>
       {screenVertices.map((center, index) => (
         <VertexBadge key={index} index={index} center={center} />
       ))}

@@ -1,4 +1,7 @@
+import { View } from 'react-native';
+
 import { getRasterSize } from '@/domain/canvas/levelOfDetail';
+import { isNoteElement } from '@/domain/document';
 
 import { FloorplanContent } from './FloorplanContent';
 import { ItemContent } from './ItemContent';
@@ -6,29 +9,27 @@ import { NoteElementContent } from './NoteElementContent';
 import { RoomContent } from './RoomContent';
 import type { ElementContentProps } from './types';
 
-interface BoxedContentProps extends Omit<ElementContentProps, 'fillStyle'> {
+interface BoxedContentProps extends ElementContentProps {
   boxWidth: number;
   boxHeight: number;
 }
 
 /** Lays an element out at its raster size, and scales that to fill its box. */
-export function ElementContent({ element, boxWidth, boxHeight, ...props }: BoxedContentProps) {
-  const { width, height } = getRasterSize(element, props.rasterScale);
+export function ElementContent({ boxWidth, boxHeight, ...props }: BoxedContentProps) {
+  const { element, rasterScale } = props;
+  const { width, height } = getRasterSize(element, rasterScale);
+  // Without a transform this view only affects layout, so React Native creates no native view.
   const scaleStyle = (width !== boxWidth || height !== boxHeight) && {
     transformOrigin: 'left top',
     transform: [{ scaleX: boxWidth / width }, { scaleY: boxHeight / height }],
   };
-  const fillStyle = { position: 'absolute', width, height, ...scaleStyle } as const;
 
-  switch (element.kind) {
-    case 'floorplan':
-      return <FloorplanContent {...props} element={element} fillStyle={fillStyle} />;
-    case 'room':
-      return <RoomContent {...props} element={element} fillStyle={fillStyle} />;
-    case 'item':
-      return <ItemContent {...props} element={element} fillStyle={fillStyle} />;
-    case 'note':
-    case 'text':
-      return <NoteElementContent {...props} element={element} fillStyle={fillStyle} />;
-  }
+  return (
+    <View style={{ width, height, ...scaleStyle }}>
+      {element.kind === 'floorplan' && <FloorplanContent {...props} element={element} />}
+      {element.kind === 'room' && <RoomContent {...props} element={element} />}
+      {element.kind === 'item' && <ItemContent {...props} element={element} />}
+      {isNoteElement(element) && <NoteElementContent {...props} element={element} />}
+    </View>
+  );
 }

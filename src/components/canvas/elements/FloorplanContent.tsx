@@ -10,14 +10,13 @@ export function FloorplanContent({
   element,
   rasterScale,
   captionZoom,
-  fillStyle,
   onImageLoadEnd,
 }: ElementContentProps<FloorplanElement>) {
   // Without captions the plan is in a thumbnail, or tiny on screen.
   const isDownsampled = captionZoom === null;
 
   return (
-    <View style={[fillStyle, styles.paper]}>
+    <View style={styles.paper}>
       <StoredImage
         imagePath={element.image.imagePath}
         // Android never downsamples an image that fills its view.
@@ -34,6 +33,7 @@ export function FloorplanContent({
 const styles = StyleSheet.create({
   // White, so that a transparent line drawing stays readable.
   paper: {
+    flex: 1,
     backgroundColor: boardColors.paper,
     boxShadow: `0 4px 16px ${boardColors.shadow}`,
   },

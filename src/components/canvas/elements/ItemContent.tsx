@@ -18,7 +18,6 @@ export function ItemContent({
   element,
   rasterScale,
   captionZoom,
-  fillStyle,
   onImageLoadEnd,
 }: ElementContentProps<ItemElement>) {
   const { name, quantity, imagePath, symbolId } = element.product;
@@ -28,33 +27,29 @@ export function ItemContent({
   return (
     <>
       {imagePath === null ? (
-        <View style={fillStyle}>
-          <FurnitureSymbol symbolId={symbolId} width={width} height={height} scale={rasterScale} />
-        </View>
+        <FurnitureSymbol symbolId={symbolId} width={width} height={height} scale={rasterScale} />
       ) : (
         <StoredImage
           imagePath={imagePath}
           contentFit="contain"
           placeholderScale={captionZoom === null ? 1 : rasterScale / captionZoom}
           onLoadEnd={onImageLoadEnd}
-          style={fillStyle}
+          style={StyleSheet.absoluteFill}
         />
       )}
       {caption && (
-        <View style={fillStyle}>
-          <Caption layout={caption} rotation={element.rotation} scale={rasterScale / captionZoom}>
-            <View style={styles.pill}>
-              <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, styles.name]}>
-                {name}
+        <Caption layout={caption} rotation={element.rotation} scale={rasterScale / captionZoom}>
+          <View style={styles.pill}>
+            <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, styles.name]}>
+              {name}
+            </Text>
+            {quantity > 1 && (
+              <Text allowFontScaling={false} style={styles.text}>
+                {formatQuantitySuffix(quantity)}
               </Text>
-              {quantity > 1 && (
-                <Text allowFontScaling={false} style={styles.text}>
-                  {formatQuantitySuffix(quantity)}
-                </Text>
-              )}
-            </View>
-          </Caption>
-        </View>
+            )}
+          </View>
+        </Caption>
       )}
     </>
   );

@@ -9,23 +9,13 @@ import type { ElementContentProps } from './types';
 /** In points. Smaller text has no visible letters, so it is not laid out. */
 const MIN_DRAWN_FONT_SIZE = 2;
 
-export function NoteElementContent({
-  element,
-  rasterScale,
-  fillStyle,
-}: ElementContentProps<NoteElement>) {
+export function NoteElementContent({ element, rasterScale }: ElementContentProps<NoteElement>) {
   const { kind, note, width, height } = element;
 
   if (note.fontSize * rasterScale < MIN_DRAWN_FONT_SIZE) {
-    return (
-      <View style={[fillStyle, kind === 'note' ? { backgroundColor: note.color } : styles.bar]} />
-    );
+    return <View style={kind === 'note' ? { flex: 1, backgroundColor: note.color } : styles.bar} />;
   }
-  return (
-    <View style={fillStyle}>
-      <NoteContent kind={kind} note={note} width={width} height={height} scale={rasterScale} />
-    </View>
-  );
+  return <NoteContent kind={kind} note={note} width={width} height={height} scale={rasterScale} />;
 }
 
 const styles = StyleSheet.create({

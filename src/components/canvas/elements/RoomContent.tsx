@@ -16,14 +16,13 @@ export function RoomContent({
   element,
   rasterScale,
   captionZoom,
-  fillStyle,
 }: ElementContentProps<RoomElement>) {
   const { name, fillColor } = element.room;
   const { width, height } = getRasterSize(element, rasterScale);
   const caption = captionZoom !== null && calculateRoomCaption(element, captionZoom);
 
   return (
-    <View style={fillStyle}>
+    <>
       <RoomPolygon
         room={element.room}
         width={width}
@@ -43,7 +42,7 @@ export function RoomContent({
           </View>
         </Caption>
       )}
-    </View>
+    </>
   );
 }
 
