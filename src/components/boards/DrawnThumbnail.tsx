@@ -25,7 +25,7 @@ export function DrawnThumbnail({ boardId, size }: { boardId: string; size: Size 
 
   useEffect(() => {
     if (!shouldLoad) return;
-    // Drawing a large board takes long, so a tap may interrupt it.
+    // A transition, so that rendering a large board does not delay a tap.
     loadBoard(boardId).then(
       (board) => startTransition(() => setLoadedBoard(board)),
       (error: unknown) => {

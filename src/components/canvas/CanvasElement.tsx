@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import Animated from 'react-native-reanimated';
 
-import { BASE_RASTER_SCALE } from '@/domain/canvas/levelOfDetail';
+import { BASE_RASTER_SCALE, getRasterSize } from '@/domain/canvas/levelOfDetail';
 import { STEP_TRANSFORMS } from '@/domain/canvas/stepTransforms';
 import { getAccessibleName } from '@/domain/elementNames';
 import { getFrame } from '@/domain/geometry/frame';
@@ -11,7 +11,7 @@ import type { CanvasValues } from '@/hooks/canvas/useCanvasValues';
 import { ElementAnimator, type ElementAnimatedStyle } from './ElementAnimator';
 import {
   ANIMATED_BOX_SIZE,
-  getStaticBoxStyle,
+  getLaidOutBoxStyle,
   getTransformedBoxStyle,
 } from './elements/elementBox';
 import { ElementContent } from './elements/ElementContent';
@@ -23,7 +23,8 @@ const UNLOCKED_ACTIONS = [
   ...STEP_TRANSFORMS.map(({ label }) => ({ name: label, label })),
 ];
 
-interface CanvasElementProps extends Omit<ElementContentProps, 'fillStyle'> {
+interface CanvasElementProps extends ElementContentProps {
+  canRoundFrame: boolean;
   isSelected: boolean;
   /** `null` unless this element is selected or pressed. */
   selection: CanvasValues['selection'] | null;
@@ -34,15 +35,18 @@ export const CanvasElement = memo(function CanvasElement({
   element,
   rasterScale,
   captionZoom,
+  canRoundFrame,
   isSelected,
   selection,
   onAccessibilityAction,
 }: CanvasElementProps) {
   const [animatedStyle, setAnimatedStyle] = useState<ElementAnimatedStyle | null>(null);
   const isAnimated = selection !== null || animatedStyle !== null;
-  const boxStyle = isAnimated
-    ? getTransformedBoxStyle(element, ANIMATED_BOX_SIZE, BASE_RASTER_SCALE)
-    : getStaticBoxStyle(element, rasterScale);
+  const boxSize = isAnimated ? ANIMATED_BOX_SIZE : getRasterSize(element, rasterScale);
+  const boxStyle =
+    canRoundFrame && !isAnimated
+      ? getLaidOutBoxStyle(element, BASE_RASTER_SCALE)
+      : getTransformedBoxStyle(element, boxSize, BASE_RASTER_SCALE);
 
   return (
     <Animated.View

@@ -32,13 +32,17 @@ export function ElementLayer({ selection }: Pick<CanvasValues, 'selection'>) {
   return (
     <View style={styles.layer}>
       {splitAtBoundaries(details, groupBoundaries).map((group, groupIndex) => (
-        <View key={groupIndex} collapsable={false} style={StyleSheet.absoluteFill}>
-          {group.map(({ element, rasterScale, captionZoom }) => (
+        <View
+          key={groupIndex}
+          testID="layer-group"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {group.map(({ element, ...detail }) => (
             <CanvasElement
               key={element.id}
               element={element}
-              rasterScale={rasterScale}
-              captionZoom={captionZoom}
+              {...detail}
               isSelected={element.id === selectedElementId}
               selection={
                 element.id === selectedElementId || element.id === pressedElementId

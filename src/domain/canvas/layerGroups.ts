@@ -2,8 +2,8 @@ import sortedIndex from 'es-toolkit/compat/sortedIndex';
 
 import type { BoardElement } from '../records';
 
-// To move a view, React Native copies and compares the list of its siblings, in every frame. So the
-// canvas puts the elements into groups of consecutive layers.
+// Reanimated commits each frame through Fabric, which clones and diffs the moved view's siblings.
+// So the canvas puts the elements into groups of consecutive layers.
 const GROUP_SIZE = 64;
 
 /** Returns the lowest z of each group after the first. `layers` is in drawing order. */

@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { getCenter } from '../geometry/frame';
 import type { Frame, Size, Viewport } from '../geometry/types';
 import { convertBoardToScreen } from '../geometry/viewport';
+import { MAX_ZOOM } from '../limits';
 import type { BoardElement } from '../records';
 import { hasRoomForCaption } from './captions';
 
@@ -13,6 +14,11 @@ const MAX_RASTER_SIDE_PIXELS = 2048;
 const MAX_NEAR_RASTER_PIXELS = 64 * 2 ** 20;
 /** The raster scale of a zoomed-out board, and of any element that is far from the viewport. */
 export const BASE_RASTER_SCALE = 1 / 8;
+
+// Margins around the window, as multiples of its size.
+const RASTER_MARGIN = 0.5;
+/** A pan has no inertia, so it cannot reveal an element that is further away than this. */
+const CAPTION_MARGIN = 1;
 
 /** The window's size in points, and what it shows. */
 interface Display extends Size {
@@ -42,13 +48,17 @@ export function getRasterSize({ width, height }: Size, rasterScale: number): Siz
   };
 }
 
-/** Returns whether `frame` may reach within half a window's size of the window. */
-function isNearViewport(frame: Frame, { viewport, width, height }: Display): boolean {
+/** Returns whether `frame` may reach within `margin` window sizes of the window. */
+function isNearViewport(
+  frame: Frame,
+  { viewport, width, height }: Display,
+  margin: number,
+): boolean {
   const center = convertBoardToScreen(getCenter(frame), viewport);
   const radius = (Math.hypot(frame.width, frame.height) / 2) * viewport.zoom;
   return (
-    Math.abs(center.x - width / 2) <= width + radius &&
-    Math.abs(center.y - height / 2) <= height + radius
+    Math.abs(center.x - width / 2) <= width * (0.5 + margin) + radius &&
+    Math.abs(center.y - height / 2) <= height * (0.5 + margin) + radius
   );
 }
 
@@ -61,7 +71,7 @@ function countRasterPixels(frames: readonly Frame[], scale: number, pixelRatio: 
 
 /** Returns the raster scale for elements near the viewport, lowered until their total fits. */
 function calculateNearScale(frames: readonly Frame[], display: Display): number {
-  const nearFrames = frames.filter((frame) => isNearViewport(frame, display));
+  const nearFrames = frames.filter((frame) => isNearViewport(frame, display, RASTER_MARGIN));
   let scale = getZoomStep(display.viewport.zoom);
   while (countRasterPixels(nearFrames, scale, display.pixelRatio) > MAX_NEAR_RASTER_PIXELS) {
     scale /= 2;
@@ -69,20 +79,29 @@ function calculateNearScale(frames: readonly Frame[], display: Display): number 
   return scale;
 }
 
-/** Returns each element's raster scale, and its caption zoom if it has room for a caption. */
+/** Returns how to draw each element. For a distant one, the result is the same at most zooms. */
 export function calculateLevelOfDetail(elements: readonly BoardElement[], display: Display) {
   const nearScale = calculateNearScale(elements, display);
   const farScale = Math.min(nearScale, BASE_RASTER_SCALE);
   const captionZoom = getCaptionZoom(display.viewport.zoom);
 
   return elements.map((element) => {
+    const isPlan = element.kind === 'floorplan';
     const maxScale = getMaxRasterScale(element, display.pixelRatio);
-    const scale = isNearViewport(element, display) ? nearScale : farScale;
+    const scale = isNearViewport(element, display, RASTER_MARGIN) ? nearScale : farScale;
+    // A plan keeps all its pixels at any layout size, and iOS reloads it when that size changes.
+    const rasterScale = Math.min(isPlan ? MAX_ZOOM : scale, maxScale);
+    // A plan without a caption zoom is downsampled, so a pan must not take that away.
+    const hasCaption =
+      hasRoomForCaption(element, captionZoom) &&
+      (isPlan || isNearViewport(element, display, CAPTION_MARGIN));
     return {
       element,
-      // A plan keeps all its pixels at any layout size, and iOS reloads it when that size changes.
-      rasterScale: element.kind === 'floorplan' ? maxScale : Math.min(scale, maxScale),
-      captionZoom: hasRoomForCaption(element, captionZoom) ? captionZoom : null,
+      rasterScale,
+      /** Whether rounding the frame to the base raster is off by less than a point on screen. */
+      canRoundFrame:
+        rasterScale === BASE_RASTER_SCALE && display.viewport.zoom <= BASE_RASTER_SCALE,
+      captionZoom: hasCaption ? captionZoom : null,
     };
   });
 }

@@ -34,24 +34,24 @@ function getBadgeScale() {
   return getAnimatedStyle(screen.getAllByTestId('lock-badge')[0]).transform.at(-1).scale;
 }
 
-it('keeps the screen size of 32 badges during a pinch', async () => {
-  await renderLockedItems(32);
+it('keeps the screen size of 64 badges during a pinch', async () => {
+  await renderLockedItems(64);
 
   await doubleZoom();
 
   expect(getBadgeScale()).toBe(0.5);
 });
 
-it('does not animate 33 badges during a pinch', async () => {
-  await renderLockedItems(33);
+it('does not animate 65 badges during a pinch', async () => {
+  await renderLockedItems(65);
 
   await doubleZoom();
 
   expect(getBadgeScale()).toBe(1);
 });
 
-it('restores the screen size of 33 badges after a pinch', async () => {
-  await renderLockedItems(33);
+it('restores the screen size of 65 badges after a pinch', async () => {
+  await renderLockedItems(65);
 
   await doubleZoom();
   await liftFingers();

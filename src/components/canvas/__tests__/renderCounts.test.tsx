@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { range, uniq } from 'es-toolkit';
 import { Profiler } from 'react';
 
@@ -11,7 +11,7 @@ import {
   tapCanvas,
 } from '@test/canvasTouches';
 import { pressButton } from '@test/interactions';
-import { createDocument, createItemElement, createNoteElement } from '@test/records';
+import { createDocument, createItemElement } from '@test/records';
 import { renderComponent } from '@test/render';
 import { advanceTime } from '@test/timers';
 
@@ -79,16 +79,26 @@ it('gives new props to the view of only the moved element', async () => {
   expect(getProps().filter((props) => !previousProps.includes(props)).length).toBe(1);
 });
 
-it('does not render a distant note after a pinch', async () => {
-  const [nearNote, farNote] = [0, 5000].map((y, z) => createNoteElement({ y, z }));
-  await renderBoard([nearNote, farNote]);
+it('does not render a distant item after a pinch', async () => {
+  const [nearItem, farItem] = [0, 5000].map((y, z) => createItemElement({ y, z }));
+  await renderBoard([nearItem, farItem]);
   ElementContent.mockClear();
 
   await pressFingers(createPoint(100), createPoint(150));
   await moveFingers(createPoint(100), createPoint(300));
   await liftFingers();
 
-  expect(listRenderedIds()).toEqual([nearNote.id]);
+  expect(listRenderedIds()).toEqual([nearItem.id]);
+});
+
+it('gives no element more than 63 siblings', async () => {
+  await renderBoard(createItems(130));
+
+  const counts = screen
+    .getAllByTestId('layer-group')
+    .map((group) => within(group).getAllByTestId('element-item').length);
+
+  expect(counts).toEqual([64, 64, 2]);
 });
 
 it('keeps an element mounted when one below it is deleted', async () => {

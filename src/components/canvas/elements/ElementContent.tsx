@@ -19,6 +19,7 @@ export function ElementContent({ boxWidth, boxHeight, ...props }: BoxedContentPr
   const { element, rasterScale } = props;
   const { width, height } = getRasterSize(element, rasterScale);
   // Without a transform this view only affects layout, so React Native creates no native view.
+  // The transform cannot go on an image itself: iOS would downsample it to its transformed size.
   const scaleStyle = (width !== boxWidth || height !== boxHeight) && {
     transformOrigin: 'left top',
     transform: [{ scaleX: boxWidth / width }, { scaleY: boxHeight / height }],

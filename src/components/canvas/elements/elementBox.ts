@@ -1,4 +1,4 @@
-import { BASE_RASTER_SCALE, getRasterSize } from '@/domain/canvas/levelOfDetail';
+import { getRasterSize } from '@/domain/canvas/levelOfDetail';
 import { createRectAround, getCenter } from '@/domain/geometry/frame';
 import { scalePoint } from '@/domain/geometry/point';
 import type { Frame, Size } from '@/domain/geometry/types';
@@ -12,7 +12,7 @@ import type { Frame, Size } from '@/domain/geometry/types';
  */
 export const ANIMATED_BOX_SIZE = { width: 100, height: 100 };
 
-/** Positions a box by layout, which rounds it to whole points. */
+/** Positions a box by layout, which rounds its size to whole points. */
 export function getLaidOutBoxStyle(frame: Frame, layoutScale: number) {
   const center = scalePoint(getCenter(frame), layoutScale);
   const { x, y, width, height } = createRectAround(center, getRasterSize(frame, layoutScale));
@@ -39,11 +39,4 @@ export function getBoxTransform(frame: Frame, size: Size, layoutScale: number) {
 export function getTransformedBoxStyle(frame: Frame, size: Size, layoutScale: number) {
   const transform = getBoxTransform(frame, size, layoutScale);
   return { position: 'absolute', ...size, transformOrigin: 'left top', transform } as const;
-}
-
-/** Returns the style of a box that has the raster size of its content, in the element layer. */
-export function getStaticBoxStyle(frame: Frame, rasterScale: number) {
-  return rasterScale === BASE_RASTER_SCALE
-    ? getLaidOutBoxStyle(frame, BASE_RASTER_SCALE)
-    : getTransformedBoxStyle(frame, getRasterSize(frame, rasterScale), BASE_RASTER_SCALE);
 }

@@ -10,8 +10,11 @@ import { LockBadge } from './LockBadge';
 
 /** In screen points. A badge would hide a smaller element and its neighbours. */
 const MIN_ELEMENT_SIZE = 11;
-/** A low-end phone animates about 100 views at once. More badges are resized after a pinch. */
-const MAX_ANIMATED_BADGE_COUNT = 32;
+/**
+ * Keeps the editor below the 100 views that a low-end phone can animate at once. Above this count,
+ * badges scale with the board during a pinch and regain their size on release.
+ */
+const MAX_ANIMATED_BADGE_COUNT = 64;
 
 export function LockBadges({ viewport }: Pick<CanvasValues, 'viewport'>) {
   const layers = useAtomValue(layersAtom);

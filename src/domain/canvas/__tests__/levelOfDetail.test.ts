@@ -58,10 +58,36 @@ it.each([
   expect(calculateDetails([element], 1)[0].captionZoom).toBeNull();
 });
 
+it.each([
+  { x: 779, y: 0 },
+  { x: -589, y: 0 },
+  { x: 0, y: 1687 },
+])('gives a caption zoom to an item that one pan can reveal, at %o', (position) => {
+  expect(calculateDetails([createItemElement(position)], 1)[0].captionZoom).toBe(1);
+});
+
+it('gives no caption zoom to an item that is beyond one pan', () => {
+  expect(calculateDetails([createItemElement({ x: 900 })], 1)[0].captionZoom).toBeNull();
+});
+
 it('keeps the layout size of a floor plan at every zoom', () => {
   const plan = createFloorplanElement();
 
   expect(getRasterScale(plan, 0.05)).toBe(getRasterScale(plan, 8));
+});
+
+// Android does not draw a view whose transform scales it below about 1/316.
+it('lays out the smallest plan at 8 points per unit', () => {
+  expect(getRasterScale(createFloorplanElement({ width: 10, height: 10 }), 1)).toBe(8);
+});
+
+it.each([
+  [0.125, true],
+  [4, false],
+])('at zoom %d, reports canRoundFrame as %s for a distant item', (zoom, expected) => {
+  expect(calculateDetails([createItemElement({ x: 50_000 })], zoom)[0].canRoundFrame).toBe(
+    expected,
+  );
 });
 
 it('lays out the smallest element at one point or more', () => {
