@@ -1,6 +1,19 @@
 import type { ByteReader } from '../types';
 
 const SEARCH_BLOCK_LENGTH = 64 * 1024;
+const PREFIX_LENGTH = 4 * 1024;
+
+/** Keeps the start of `file` in memory, since parsing a header takes many small reads. */
+export async function bufferPrefix(file: ByteReader): Promise<ByteReader> {
+  const prefix = await file.readBytes(0, PREFIX_LENGTH);
+  return {
+    byteLength: file.byteLength,
+    readBytes: async (offset, length) =>
+      offset + length <= prefix.length
+        ? prefix.subarray(offset, offset + length)
+        : file.readBytes(offset, length),
+  };
+}
 
 /** Returns one character for each byte, so that signatures can be matched as text. */
 export async function readLatin1(file: ByteReader, offset: number, length: number) {

@@ -1,5 +1,5 @@
 import type { ByteReader, ImageEncoding } from '../types';
-import { hasEndMarker, readDataView, readLatin1 } from './byteSearch';
+import { bufferPrefix, hasEndMarker, readDataView, readLatin1 } from './byteSearch';
 
 interface ImageFileInfo {
   /** Decoders accept many truncated files and return part of the picture, with no error. */
@@ -108,6 +108,7 @@ const FORMATS = [
  * `null` for any other format, which the platform may still be able to decode.
  */
 export async function inspectImageFile(file: ByteReader): Promise<ImageFileInfo | null> {
-  const prefix = await readLatin1(file, 0, SIGNATURE_LENGTH);
-  return FORMATS.find(({ signature }) => signature.test(prefix))?.inspect(file) ?? null;
+  const bufferedFile = await bufferPrefix(file);
+  const prefix = await readLatin1(bufferedFile, 0, SIGNATURE_LENGTH);
+  return FORMATS.find(({ signature }) => signature.test(prefix))?.inspect(bufferedFile) ?? null;
 }

@@ -101,6 +101,15 @@ describe('inspectImageFile', () => {
     expect(result?.isComplete).toBe(true);
   });
 
+  it('reads a JPEG twice: once for its header and once for its end', async () => {
+    const file = createByteReader(Buffer.concat([jpeg, Buffer.alloc(10_000)]));
+    const readBytes = jest.spyOn(file, 'readBytes');
+
+    await inspectImageFile(file);
+
+    expect(readBytes).toHaveBeenCalledTimes(2);
+  });
+
   it('reads less than 1% of a large intact file', async () => {
     const scanData = Buffer.alloc(20_000_000);
     const file = createByteReader(
