@@ -38,7 +38,7 @@ function isPlainBox({ symbolId, imagePath }: Product): boolean {
 }
 
 /** Tests only the element's size. A floor plan's caption is that of its missing-image placeholder. */
-export function hasRoomForCaption(element: BoardElement, zoom: number): boolean {
+export function canFitCaption(element: BoardElement, zoom: number): boolean {
   const { width, height } = element;
   if (isNoteElement(element) || Math.min(width, height) * zoom < CAPTION_HEIGHT) return false;
   if (element.kind !== 'item') return true;
@@ -53,11 +53,11 @@ export function formatQuantitySuffix(quantity: number): string {
 
 /** Returns `null` if the item is too small for its caption at `zoom`. */
 export function calculateItemCaption(element: ItemElement, zoom: number): CaptionLayout | null {
+  if (!canFitCaption(element, zoom)) return null;
   const { name, quantity } = element.product;
   const bounds = getBounds(getCorners(element));
   const longestSide = Math.max(element.width, element.height) * zoom;
   const text = `${name} ${formatQuantitySuffix(quantity)}`;
-  if (!hasRoomForCaption(element, zoom)) return null;
   if (!isPlainBox(element.product) && !fitsText(text, longestSide)) return null;
 
   // At the bottom edge, where it hides the least of the picture.

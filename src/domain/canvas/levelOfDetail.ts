@@ -5,7 +5,7 @@ import type { Frame, Size, Viewport } from '../geometry/types';
 import { convertBoardToScreen } from '../geometry/viewport';
 import { MAX_ZOOM } from '../limits';
 import type { BoardElement } from '../records';
-import { hasRoomForCaption } from './captions';
+import { canFitCaption } from './captions';
 
 // A phone rasterises each Svg, Text and image at its layout size, at 4 bytes per physical pixel,
 // and Android crashes on a bitmap above 100 MB. So an element is laid out at a bounded
@@ -93,7 +93,7 @@ export function calculateLevelOfDetail(elements: readonly BoardElement[], displa
     const rasterScale = Math.min(isPlan ? MAX_ZOOM : scale, maxScale);
     // A plan without a caption zoom is downsampled, so a pan must not take that away.
     const hasCaption =
-      hasRoomForCaption(element, captionZoom) &&
+      canFitCaption(element, captionZoom) &&
       (isPlan || isNearViewport(element, display, CAPTION_MARGIN));
     return {
       element,

@@ -109,6 +109,8 @@ const FORMATS = [
  */
 export async function inspectImageFile(file: ByteReader): Promise<ImageFileInfo | null> {
   const bufferedFile = await bufferPrefix(file);
-  const prefix = await readLatin1(bufferedFile, 0, SIGNATURE_LENGTH);
-  return FORMATS.find(({ signature }) => signature.test(prefix))?.inspect(bufferedFile) ?? null;
+  const leadingBytes = await readLatin1(bufferedFile, 0, SIGNATURE_LENGTH);
+  return (
+    FORMATS.find(({ signature }) => signature.test(leadingBytes))?.inspect(bufferedFile) ?? null
+  );
 }

@@ -1,5 +1,6 @@
 import { getCorners, RELATIVE_CORNERS } from '@/domain/geometry/frame';
 import { rotatePoint, scalePoint } from '@/domain/geometry/point';
+import { matchCloseValues } from '@test/matchers';
 
 import { getBoxTransform } from '../elements/elementBox';
 
@@ -25,8 +26,6 @@ it.each([0, 30, 270])(
         8,
       ),
     );
-    expect(corners).toEqual(
-      getCorners(frame).map(({ x, y }) => ({ x: expect.closeTo(x), y: expect.closeTo(y) })),
-    );
+    expect(corners).toEqual(getCorners(frame).map((corner) => matchCloseValues(corner)));
   },
 );

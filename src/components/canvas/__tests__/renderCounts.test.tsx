@@ -24,8 +24,7 @@ const MOUNT_TIMERS_DURATION_MS = 500;
 
 const createPoint = (x) => ({ x, y: 50 });
 
-const createItems = (count) =>
-  range(count).map((index) => createItemElement({ y: index * 110, z: index }));
+const createItems = (count) => range(count).map((index) => createItemElement({ y: index * 110 }));
 
 const listRenderedIds = () => uniq(ElementContent.mock.calls.map(([props]) => props.element.id));
 
@@ -80,7 +79,7 @@ it('gives new props to the view of only the moved element', async () => {
 });
 
 it('does not render a distant item after a pinch', async () => {
-  const [nearItem, farItem] = [0, 5000].map((y, z) => createItemElement({ y, z }));
+  const [nearItem, farItem] = [0, 5000].map((y) => createItemElement({ y }));
   await renderBoard([nearItem, farItem]);
   ElementContent.mockClear();
 
@@ -91,7 +90,7 @@ it('does not render a distant item after a pinch', async () => {
   expect(listRenderedIds()).toEqual([nearItem.id]);
 });
 
-it('gives no element more than 63 siblings', async () => {
+it('opens a board in groups of 64 elements', async () => {
   await renderBoard(createItems(130));
 
   const counts = screen

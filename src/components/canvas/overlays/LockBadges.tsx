@@ -9,7 +9,7 @@ import { zoomAtom } from '@/store/viewport';
 import { LockBadge } from './LockBadge';
 
 /** In screen points. A badge would hide a smaller element and its neighbours. */
-const MIN_ELEMENT_SIZE = 11;
+const MIN_BADGED_SIDE = 11;
 /**
  * Keeps the editor below the 100 views that a low-end phone can animate at once. Above this count,
  * badges scale with the board during a pinch and regain their size on release.
@@ -23,7 +23,7 @@ export function LockBadges({ viewport }: Pick<CanvasValues, 'viewport'>) {
   const lockedDrag = useAtomValue(lockedDragAtom);
   const badgedElements = layers.filter(({ id, locked, width, height }) => {
     const isActive = id === selectedElementId || id === lockedDrag?.elementId;
-    return locked && (isActive || Math.max(width, height) * storedZoom >= MIN_ELEMENT_SIZE);
+    return locked && (isActive || Math.max(width, height) * storedZoom >= MIN_BADGED_SIDE);
   });
   const isAnimated = badgedElements.length <= MAX_ANIMATED_BADGE_COUNT;
   // Badges move with the board, so only the zoom updates them.

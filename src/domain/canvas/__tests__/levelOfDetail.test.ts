@@ -50,10 +50,7 @@ it('lowers the raster scale far from the viewport', () => {
 
 it.each([
   ['a note', createNoteElement()],
-  [
-    'an item that is too small for a caption',
-    createItemElement({ width: 40, height: 40, product: { symbolId: 'chair' } }),
-  ],
+  ['an item that is too small for a caption', createItemElement({ width: 40, height: 40 })],
 ])('gives no caption zoom to %s', (_, element) => {
   expect(calculateDetails([element], 1)[0].captionZoom).toBeNull();
 });
