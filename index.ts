@@ -3,5 +3,8 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { deviceServices } from '@/services/deviceServices';
+import { launchAppStore } from '@/store/startup';
 
-registerRootComponent(() => createElement(App, { services: deviceServices }));
+const store = launchAppStore(deviceServices);
+
+registerRootComponent(() => createElement(App, { store }));

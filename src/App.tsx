@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Provider as StoreProvider, useAtomValue, useSetAtom } from 'jotai';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,22 +11,20 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAutoSave } from '@/hooks/useAutoSave';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { StartupErrorScreen } from '@/screens/StartupErrorScreen';
-import type { Services } from '@/services/types';
-import { createAppStore } from '@/store/services';
+import type { AppStore } from '@/store/services';
 import { startAppAtom, startupStateAtom } from '@/store/startup';
 import { fontAssets, ThemeProvider } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
-  services: Services;
+  /** From `launchAppStore`. */
+  store: AppStore;
   /** The screens that are open at launch. The default is the Boards list. */
   initialNavigationState?: InitialState;
 }
 
-export function App({ services, initialNavigationState }: AppProps) {
-  const [store] = useState(() => createAppStore(services));
-
+export function App({ store, initialNavigationState }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -51,10 +49,6 @@ function AppContent({ initialNavigationState }: Pick<AppProps, 'initialNavigatio
   const isReady = (areFontsLoaded || fontError !== null) && startupState.status !== 'loading';
 
   useAutoSave();
-
-  useEffect(() => {
-    void startApp();
-  }, [startApp]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -5,8 +5,6 @@ import { startAppAtom } from '@/store/startup';
 
 import { createFakeServices, type FakeServices } from './fakeServices';
 
-export type AppStore = ReturnType<typeof createAppStore>;
-
 /** Returns the store as it is after a launch on `repository`, with the boards listed. */
 export async function startStore(repository: Repository, overrides: Partial<FakeServices> = {}) {
   const services = createFakeServices({ openRepository: async () => repository, ...overrides });

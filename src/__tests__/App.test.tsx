@@ -1,12 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { App } from '@/App';
 import { UserFacingError } from '@/domain/errors';
-import { pressButton } from '@test/interactions';
+import { pressButton, selectElement } from '@test/interactions';
 import { createMemoryRepository } from '@test/memoryRepository';
-import { renderApp } from '@test/renderApp';
+import { createDocument, createNoteElement } from '@test/records';
+import { renderApp, renderEditor } from '@test/renderApp';
+import { advanceTime } from '@test/timers';
 
 jest.mock('expo-splash-screen');
+
+const FIRST_RETRY_DELAY_MS = 1000;
 
 describe('App startup', () => {
   beforeEach(() => jest.mocked(SplashScreen.hide).mockClear());
@@ -44,4 +49,21 @@ describe('App startup', () => {
 
     expect(await screen.findByText('No boards yet')).toBeOnTheScreen();
   });
+});
+
+it('stores a queued edit after Android recreates the root view', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const note = createNoteElement();
+  const { store, repository, loadSavedElements } = await renderEditor(createDocument([note]));
+  repository.failWrites(Infinity);
+  selectElement(note);
+  await pressButton('Lock');
+  screen.unmount();
+  await advanceTime(0);
+  repository.failWrites(0);
+
+  render(<App store={store} />);
+  await advanceTime(FIRST_RETRY_DELAY_MS);
+
+  expect(await loadSavedElements()).toMatchObject([{ locked: true }]);
 });

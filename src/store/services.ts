@@ -10,7 +10,9 @@ export const servicesAtom = createRequiredAtom<Services>('servicesAtom');
 /** Set by `startAppAtom`. */
 export const repositoryAtom = createRequiredAtom<Repository>('repositoryAtom');
 
-export function createAppStore(services: Services) {
+export type AppStore = ReturnType<typeof createStore>;
+
+export function createAppStore(services: Services): AppStore {
   const store = createStore();
   store.set(servicesAtom, services);
   return store;

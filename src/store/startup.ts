@@ -1,9 +1,10 @@
 import { atom } from 'jotai';
 
 import { UserFacingError } from '@/domain/errors';
+import type { Services } from '@/services/types';
 
 import { deleteUnreferencedImagesAtom } from './imageCleanup';
-import { repositoryAtom, servicesAtom } from './services';
+import { createAppStore, repositoryAtom, servicesAtom, type AppStore } from './services';
 import { loadSettingsAtom } from './settings';
 
 type StartupState =
@@ -31,3 +32,13 @@ export const startAppAtom = atom(null, async (get, set) => {
   set(startupStateAtom, { status: 'ready' });
   await set(deleteUnreferencedImagesAtom);
 });
+
+/**
+ * Call it once, outside React. Storage then opens during the first render, and the save queue
+ * outlives the root view, which Android unmounts when it recreates the activity.
+ */
+export function launchAppStore(services: Services): AppStore {
+  const store = createAppStore(services);
+  void store.set(startAppAtom);
+  return store;
+}

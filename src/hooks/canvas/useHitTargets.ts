@@ -6,6 +6,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { createHitTarget, type HitTarget } from '@/domain/canvas/hitTest';
 import { EMPTY_DOCUMENT } from '@/domain/patch';
 import { documentAtom } from '@/store/openBoard';
+import type { AppStore } from '@/store/services';
 
 type SharedTargets = SharedValue<Record<string, HitTarget>>;
 
@@ -17,7 +18,7 @@ function updateTargets(targets: SharedTargets, changedTargets: HitTarget[], dele
   targets.set(targetsById);
 }
 
-function subscribeTargets(store: ReturnType<typeof useStore>, targets: SharedTargets) {
+function subscribeTargets(store: AppStore, targets: SharedTargets) {
   let previousElements = EMPTY_DOCUMENT.elements;
 
   function sendChanges() {

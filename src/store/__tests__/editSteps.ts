@@ -17,10 +17,10 @@ import { UserFacingError } from '@/domain/errors';
 import { MAX_ELEMENT_SIDE, MAX_PRICE_MAJOR, MAX_QUANTITY, MIN_ELEMENT_SIDE } from '@/domain/limits';
 import type { BoardDocument } from '@/domain/records';
 import { createRoomDraft } from '@/domain/roomDraft';
-import type { AppStore } from '@test/startStore';
 
 import { commitActionAtom, redoAtom, undoAtom } from '../history';
 import { documentAtom } from '../openBoard';
+import type { AppStore } from '../services';
 
 const coordinate = fc.double({ min: -5000, max: 5000, noNaN: true });
 const side = fc.double({ min: MIN_ELEMENT_SIDE, max: MAX_ELEMENT_SIDE, noNaN: true });

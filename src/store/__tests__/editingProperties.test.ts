@@ -7,12 +7,13 @@ import type { BoardDocument, BoardElement } from '@/domain/records';
 import { createFurnishedDocument } from '@test/documents';
 import { createMemoryRepository } from '@test/memoryRepository';
 import { createBoard } from '@test/records';
-import { startStore, type AppStore } from '@test/startStore';
+import { startStore } from '@test/startStore';
 
 import { startBoardSessionAtom } from '../boardSession';
 import { cartAtom } from '../cart';
 import { canUndoAtom, commitActionAtom, redoAtom, undoAtom } from '../history';
 import { documentAtom } from '../openBoard';
+import type { AppStore } from '../services';
 import { setSnapToGridAtom } from '../settings';
 import { editStepArbitrary, RUN_PARAMETERS, runEditStep, type EditStep } from './editSteps';
 

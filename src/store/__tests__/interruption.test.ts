@@ -7,11 +7,12 @@ import { createDeletionPatch, createFurnishedDocument } from '@test/documents';
 import { createMemoryFileStore } from '@test/memoryFileStore';
 import { openNodeSqlite } from '@test/nodeSqlite';
 import { createBoard } from '@test/records';
-import { startStore, type AppStore } from '@test/startStore';
+import { startStore } from '@test/startStore';
 import { setUpTemporaryDirectory } from '@test/temporaryDirectory';
 
 import { deleteBoardAtom, duplicateBoardAtom } from '../boards';
 import { enqueuePatchAtom, flushSaveQueueAtom } from '../saveQueue';
+import type { AppStore } from '../services';
 import { changeCurrencyAtom } from '../settings';
 
 type Operation = (store: AppStore) => Promise<unknown>;
