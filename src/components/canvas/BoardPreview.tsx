@@ -46,6 +46,7 @@ export function BoardPreview({ document, size, onImagesLoad }: BoardPreviewProps
               element={element}
               rasterScale={zoom}
               captionZoom={null}
+              isThumbnail
               boxWidth={boxStyle.width}
               boxHeight={boxStyle.height}
               onImageLoadEnd={() => setLoadedImageCount((count) => count + 1)}

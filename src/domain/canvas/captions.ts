@@ -47,6 +47,11 @@ export function canFitCaption(element: BoardElement, zoom: number): boolean {
     : width * height * zoom ** 2 >= MIN_ITEM_AREA;
 }
 
+/** Returns the layout points per screen point, or 1 for an element that has no `captionZoom`. */
+export function getCaptionScale(rasterScale: number, captionZoom: number | null): number {
+  return captionZoom === null ? 1 : rasterScale / captionZoom;
+}
+
 export function formatQuantitySuffix(quantity: number): string {
   return quantity > 1 ? `×${quantity}` : '';
 }

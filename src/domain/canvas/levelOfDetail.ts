@@ -91,10 +91,8 @@ export function calculateLevelOfDetail(elements: readonly BoardElement[], displa
     const scale = isNearViewport(element, display, RASTER_MARGIN) ? nearScale : farScale;
     // A plan keeps all its pixels at any layout size, and iOS reloads it when that size changes.
     const rasterScale = Math.min(isPlan ? MAX_ZOOM : scale, maxScale);
-    // A plan without a caption zoom is downsampled, so a pan must not take that away.
     const hasCaption =
-      canFitCaption(element, captionZoom) &&
-      (isPlan || isNearViewport(element, display, CAPTION_MARGIN));
+      canFitCaption(element, captionZoom) && isNearViewport(element, display, CAPTION_MARGIN);
     return {
       element,
       rasterScale,

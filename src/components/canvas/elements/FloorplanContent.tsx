@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getCaptionScale } from '@/domain/canvas/captions';
 import type { FloorplanElement } from '@/domain/records';
 import { boardColors } from '@/theme';
 
@@ -10,19 +11,17 @@ export function FloorplanContent({
   element,
   rasterScale,
   captionZoom,
+  isThumbnail = false,
   onImageLoadEnd,
 }: ElementContentProps<FloorplanElement>) {
-  // Without captions the plan is in a thumbnail, or tiny on screen.
-  const isDownsampled = captionZoom === null;
-
   return (
     <View style={styles.paper}>
       <StoredImage
         imagePath={element.image.imagePath}
         // Android never downsamples an image that fills its view.
-        contentFit={isDownsampled ? 'cover' : 'fill'}
-        isFullResolution={!isDownsampled}
-        placeholderScale={isDownsampled ? 1 : rasterScale / captionZoom}
+        contentFit={isThumbnail ? 'cover' : 'fill'}
+        isFullResolution={!isThumbnail}
+        placeholderScale={getCaptionScale(rasterScale, captionZoom)}
         onLoadEnd={onImageLoadEnd}
         style={StyleSheet.absoluteFill}
       />

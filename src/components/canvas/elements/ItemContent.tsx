@@ -4,6 +4,7 @@ import {
   calculateItemCaption,
   CAPTION_HEIGHT,
   formatQuantitySuffix,
+  getCaptionScale,
 } from '@/domain/canvas/captions';
 import { getRasterSize } from '@/domain/canvas/levelOfDetail';
 import type { ItemElement } from '@/domain/records';
@@ -23,6 +24,7 @@ export function ItemContent({
   const { name, quantity, imagePath, symbolId } = element.product;
   const { width, height } = getRasterSize(element, rasterScale);
   const caption = captionZoom !== null && calculateItemCaption(element, captionZoom);
+  const captionScale = getCaptionScale(rasterScale, captionZoom);
 
   return (
     <>
@@ -32,13 +34,13 @@ export function ItemContent({
         <StoredImage
           imagePath={imagePath}
           contentFit="contain"
-          placeholderScale={captionZoom === null ? 1 : rasterScale / captionZoom}
+          placeholderScale={captionScale}
           onLoadEnd={onImageLoadEnd}
           style={StyleSheet.absoluteFill}
         />
       )}
       {caption && (
-        <Caption layout={caption} rotation={element.rotation} scale={rasterScale / captionZoom}>
+        <Caption layout={caption} rotation={element.rotation} scale={captionScale}>
           <View style={styles.pill}>
             <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, styles.name]}>
               {name}

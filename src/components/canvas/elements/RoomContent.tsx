@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 
-import { calculateRoomCaption } from '@/domain/canvas/captions';
+import { calculateRoomCaption, getCaptionScale } from '@/domain/canvas/captions';
 import { getRasterSize } from '@/domain/canvas/levelOfDetail';
 import type { RoomElement } from '@/domain/records';
 import { boardColors, typography } from '@/theme';
@@ -20,6 +20,7 @@ export function RoomContent({
   const { name, fillColor } = element.room;
   const { width, height } = getRasterSize(element, rasterScale);
   const caption = captionZoom !== null && calculateRoomCaption(element, captionZoom);
+  const captionScale = getCaptionScale(rasterScale, captionZoom);
 
   return (
     <>
@@ -30,7 +31,7 @@ export function RoomContent({
         strokeWidth={OUTLINE_WIDTH * rasterScale}
       />
       {caption && (
-        <Caption layout={caption} rotation={element.rotation} scale={rasterScale / captionZoom}>
+        <Caption layout={caption} rotation={element.rotation} scale={captionScale}>
           <View style={styles.captionBackground}>
             <Text
               allowFontScaling={false}
