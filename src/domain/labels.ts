@@ -2,7 +2,7 @@ import { LABEL_COLORS } from './colors';
 import { UserFacingError } from './errors';
 import { MAX_LABEL_COUNT } from './limits';
 import { findLeastUsedColor } from './palette';
-import type { Label } from './records';
+import type { Label, Product } from './records';
 
 export type LabelInput = Pick<Label, 'name' | 'color'>;
 
@@ -16,6 +16,10 @@ export function areLabelNamesEqual(first: string, second: string): boolean {
 
 export function findLabelByName(labels: readonly Label[], name: string): Label | undefined {
   return labels.find((label) => areLabelNamesEqual(label.name, name));
+}
+
+export function listProductLabels(labels: readonly Label[], product: Product): Label[] {
+  return labels.filter(({ id }) => product.labelIds.includes(id));
 }
 
 export function getNextLabelColor(labels: readonly Label[]): string {

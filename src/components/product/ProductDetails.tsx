@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CartLine } from '@/domain/cart';
+import { listProductLabels } from '@/domain/labels';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { labelsAtom } from '@/store/openBoard';
 import { contentColumn, createThemedStyles, radius, spacing } from '@/theme';
@@ -23,7 +24,7 @@ export function ProductDetails({ elementId, product }: CartLine) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { formatAmount } = useMoneyFormat();
-  const labels = useAtomValue(labelsAtom).filter(({ id }) => product.labelIds.includes(id));
+  const labels = listProductLabels(useAtomValue(labelsAtom), product);
 
   return (
     <ScrollView

@@ -1,4 +1,4 @@
-import { areLabelNamesEqual } from '../labels';
+import { areLabelNamesEqual, listProductLabels } from '../labels';
 import { formatPriceInput } from '../money/formatMoney';
 import { parsePrice } from '../money/parsePrice';
 import type { Label, Product } from '../records';
@@ -55,7 +55,7 @@ export function convertProductToFormValues(
     link: product.url ?? '',
     imagePath: product.imagePath,
     symbolId: product.symbolId,
-    labelNames: labels.filter(({ id }) => product.labelIds.includes(id)).map(({ name }) => name),
+    labelNames: listProductLabels(labels, product).map(({ name }) => name),
   };
 }
 
