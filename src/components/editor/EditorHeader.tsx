@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, layout, spacing } from '@/theme';
 
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
+import { HeaderTitle } from '../ui/HeaderTitle';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -27,14 +28,7 @@ export function EditorHeader({ title, subtitle, children, onBack }: EditorHeader
       <View style={styles.row}>
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
         <View style={styles.titles}>
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={layout.maxBarFontScale}
-          >
-            {title}
-          </Text>
+          <HeaderTitle>{title}</HeaderTitle>
           <Text
             variant="caption"
             color="textSecondary"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { contentColumn, layout, spacing } from '@/theme';
 
+import { HeaderTitle } from './HeaderTitle';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
 
@@ -28,15 +29,7 @@ export function ModalHeader({ title, closeLabel, action }: ModalHeaderProps) {
           {closeLabel}
         </Text>
       </SpringPressable>
-      <Text
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={layout.maxBarFontScale}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <HeaderTitle style={styles.title}>{title}</HeaderTitle>
       <View style={styles.side}>{action}</View>
     </View>
   );

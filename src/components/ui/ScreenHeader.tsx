@@ -7,8 +7,8 @@ import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { contentColumn, layout, spacing } from '@/theme';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 interface ScreenHeaderProps {
   title: string;
@@ -22,15 +22,9 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps) {
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" onPress={closeScreen} />
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={layout.maxBarFontScale}
-        style={styles.title}
-      >
+      <HeaderTitle variant="title" style={styles.title}>
         {title}
-      </Text>
+      </HeaderTitle>
       {action}
       {isFocused && <DoubleTapGuard />}
     </View>
