@@ -35,6 +35,7 @@ async function runWriteStep<Result>(
   try {
     return await step();
   } catch (cause) {
+    if (cause instanceof UserFacingError) throw cause;
     // The native modules have no error code for a full disk, and iOS localises the message.
     const isStorageFull = (await fileStore.getAvailableByteCount()) < MAX_STORED_IMAGE_BYTES;
     const message = isStorageFull ? IMPORT_MESSAGES.storageFull : failureMessage;

@@ -9,6 +9,8 @@ export const IMPORT_MESSAGES = {
   notAnImage: "This file can't be opened as an image. Try a JPEG or PNG.",
   libraryFailure: "This file can't be opened as an image. Try a JPEG or PNG saved on this device.",
   cameraFailure: "The camera couldn't take a photo. Try again, or choose one from your library.",
+  pickerBusy:
+    "An earlier image is still loading. If it doesn't appear, close Planstead fully and open it again.",
   storageFull: "Your device's storage is full. Free up some space and try again.",
   storeFailure: "Couldn't save the image. Try again.",
 };

@@ -38,4 +38,35 @@ describe.each([
 
     expect(await pickImage(source)).toBeNull();
   });
+
+  it('returns null when the user cancels after a pick that failed', async () => {
+    launchPicker.mockRejectedValueOnce(new Error('copy failed'));
+    launchPicker.mockResolvedValue({ canceled: true, assets: null });
+    await expect(pickImage(source)).rejects.toThrow('copy failed');
+
+    expect(await pickImage(source)).toBeNull();
+  });
+
+  describe('while an earlier pick is pending', () => {
+    let resolveEarlierPick;
+
+    beforeEach(() => {
+      launchPicker.mockReturnValueOnce(new Promise((resolve) => (resolveEarlierPick = resolve)));
+      void pickImage(source);
+    });
+
+    afterEach(() => resolveEarlierPick({ canceled: false, assets: [ASSET] }));
+
+    it('names the cause when Android cancels the new pick', async () => {
+      launchPicker.mockResolvedValue({ canceled: true, assets: null });
+
+      await expect(pickImage(source)).rejects.toThrow('An earlier image is still loading');
+    });
+
+    it('returns the asset when iOS completes the new pick', async () => {
+      launchPicker.mockResolvedValue({ canceled: false, assets: [ASSET] });
+
+      expect(await pickImage(source)).toEqual(ASSET);
+    });
+  });
 });

@@ -154,6 +154,14 @@ describe('importImageFile', () => {
 
     await expect(runImport(services, 'camera')).rejects.toThrow('camera');
   });
+
+  it("keeps the picker's own message for the user", async () => {
+    const services = createServices();
+    const error = new UserFacingError('An earlier image is still loading.');
+    jest.mocked(services.pickImage).mockRejectedValue(error);
+
+    await expect(runImport(services)).rejects.toBe(error);
+  });
 });
 
 describe.each(FAILURES)('importImageFile when $step fails', ({ message, injectFailure }) => {
