@@ -35,8 +35,10 @@ export function useAutoSave(): void {
   }, [isRetrying, failedFlushCount, flushSaveQueue]);
 
   // Every state flushes. After `inactive` or `background`, timers stop and the process may be
-  // killed; `active` resumes the writes that failed in between.
+  // killed; `active` resumes the writes that failed in between. A recreated Android activity is
+  // active before this mounts, so mounting flushes too.
   useEffect(() => {
+    void flushSaveQueue();
     const subscription = AppState.addEventListener('change', () => void flushSaveQueue());
     return () => subscription.remove();
   }, [flushSaveQueue]);
