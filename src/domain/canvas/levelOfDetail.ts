@@ -26,6 +26,14 @@ interface Display extends Size {
   readonly pixelRatio: number;
 }
 
+export interface ElementDetail {
+  readonly element: BoardElement;
+  readonly rasterScale: number;
+  /** Whether rounding the frame to the base raster is off by less than a point on screen. */
+  readonly canRoundFrame: boolean;
+  readonly captionZoom: number | null;
+}
+
 /** Rounds up to a power of two, so that most pinches change no layout. */
 function getZoomStep(zoom: number): number {
   return Math.max(2 ** Math.ceil(Math.log2(zoom)), BASE_RASTER_SCALE);
@@ -80,7 +88,10 @@ function calculateNearScale(frames: readonly Frame[], display: Display): number 
 }
 
 /** Returns how to draw each element. For a distant one, the result is the same at most zooms. */
-export function calculateLevelOfDetail(elements: readonly BoardElement[], display: Display) {
+export function calculateLevelOfDetail(
+  elements: readonly BoardElement[],
+  display: Display,
+): ElementDetail[] {
   const nearScale = calculateNearScale(elements, display);
   const farScale = Math.min(nearScale, BASE_RASTER_SCALE);
   const captionZoom = getCaptionZoom(display.viewport.zoom);
@@ -96,7 +107,6 @@ export function calculateLevelOfDetail(elements: readonly BoardElement[], displa
     return {
       element,
       rasterScale,
-      /** Whether rounding the frame to the base raster is off by less than a point on screen. */
       canRoundFrame:
         rasterScale === BASE_RASTER_SCALE && display.viewport.zoom <= BASE_RASTER_SCALE,
       captionZoom: hasCaption ? captionZoom : null,

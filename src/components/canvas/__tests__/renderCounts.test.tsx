@@ -100,6 +100,16 @@ it('opens a board in groups of 64 elements', async () => {
   expect(counts).toEqual([64, 64, 2]);
 });
 
+it('renders only the group of the element that is tapped', async () => {
+  await renderBoard(createItems(130));
+  const getProps = () => screen.getAllByTestId('layer-group').map(({ props }) => props);
+  const previousProps = getProps();
+
+  await tapCanvas(createPoint(100));
+
+  expect(getProps().map((props) => previousProps.includes(props))).toEqual([false, true, true]);
+});
+
 it('keeps an element mounted when one below it is deleted', async () => {
   await renderBoard(createItems(130));
   const views = screen.getAllByTestId('element-item');
