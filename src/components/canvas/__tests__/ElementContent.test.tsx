@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
+import { listImagePaths } from '@/domain/imageReferences';
 import { createMemoryFileStore } from '@test/memoryFileStore';
 import {
   createDocument,
@@ -13,47 +14,36 @@ import { renderComponent } from '@test/render';
 
 import { ElementContent } from '../elements/ElementContent';
 
-// iOS downsamples an image to its size after its own transform.
-it('puts no transform on a photo that is scaled to fill its box', async () => {
-  const imagePath = 'images/sofa.jpg';
-  const item = createItemElement({ product: createProduct({ imagePath }) });
-
+/** Renders `element` in a box of 100 × 100 points, and returns the props of its image. */
+async function renderImageElement(element, props) {
+  const document = createDocument([element]);
+  const fileStore = createMemoryFileStore(listImagePaths(document));
   await renderComponent(
     <ElementContent
-      element={item}
-      rasterScale={2}
+      element={element}
       captionZoom={null}
       boxWidth={100}
       boxHeight={100}
+      {...props}
     />,
-    {
-      document: createDocument([item]),
-      services: { fileStore: createMemoryFileStore([imagePath]) },
-    },
+    { document, services: { fileStore } },
   );
+  return screen.UNSAFE_getByType(Image).props;
+}
 
-  expect(StyleSheet.flatten(screen.UNSAFE_getByType(Image).props.style)).not.toHaveProperty(
-    'transform',
-  );
+// iOS downsamples an image to its size after its own transform.
+it('puts no transform on a photo that is scaled to fill its box', async () => {
+  const item = createItemElement({ product: createProduct({ imagePath: 'images/sofa.jpg' }) });
+
+  const { style } = await renderImageElement(item, { rasterScale: 2 });
+
+  expect(StyleSheet.flatten(style)).not.toHaveProperty('transform');
 });
 
 it.each([true, false])('downsamples a plan only if isThumbnail (%s)', async (isThumbnail) => {
   const plan = createFloorplanElement();
 
-  await renderComponent(
-    <ElementContent
-      element={plan}
-      rasterScale={1}
-      captionZoom={null}
-      isThumbnail={isThumbnail}
-      boxWidth={100}
-      boxHeight={100}
-    />,
-    {
-      document: createDocument([plan]),
-      services: { fileStore: createMemoryFileStore([plan.image.imagePath]) },
-    },
-  );
+  const { allowDownscaling } = await renderImageElement(plan, { rasterScale: 1, isThumbnail });
 
-  expect(screen.UNSAFE_getByType(Image).props.allowDownscaling).toBe(isThumbnail);
+  expect(allowDownscaling).toBe(isThumbnail);
 });
